@@ -1,0 +1,170 @@
+import { createStore } from 'zustand/vanilla';
+import { MAX_CONSECUTIVE_FAILURE_COUNT } from '../../constants/limits.js';
+import {
+    COMMAND_GRACE_PERIOD_MS,
+    DENIED_PROBE_INTERVAL_MS,
+    PROBE_INTERVAL_MS,
+    RECONNECT_SSDP_DELAY_MS,
+} from '../../constants/timeouts.js';
+import { isConnectionActive } from '../../utils/connectionStatus.js';
+import { DeniedError, UnreachableError } from '../../utils/errors.js';
+import { isSameAddress } from '../../utils/ipv4.js';
+import { createTaskController, scheduleCallback } from '../../utils/timers.js';
+
+/**
+ * The state machine of the selected device. `lastError` is an error code. `commandGate` tells the command queue to
+ * send ('open'), to wait for the running probe ('waiting') or to discard ('closed').
+ */
+export function createConnection({ prober, startSearch, scanner, devices, settings, environment, analytics }) {
+    const store = createStore(() => ({ status: 'idle', deviceId: null, lastError: null, commandGate: 'closed' }));
+    const { getState, setState } = store;
+    const probeTask = createTaskController();
+    const searchTask = createTaskController();
+    // Older OS versions pass the probe while rejecting keys, so a denial lasts until a key is accepted.
+    const deniedIds = new Set();
+    let isProbeDenied = false;
+    let failureCount = 0;
+    let shouldBecomeDefault = false;
+
+    const getDevice = () => devices.getDevice(getState().deviceId);
+    const isActive = () => isConnectionActive(getState().status);
+    const isMonitored = () => probeTask.isRunning();
+    const getInactiveStatus = () => (scanner.store.getState().isScanning ? 'scanning' : 'idle');
+
+    function abortTasks() {
+        probeTask.abort();
+        searchTask.abort();
+    }
+
+    /** Selects a device, or none, without contacting it. */
+    function selectDevice(deviceId) {
+        abortTasks();
+        setState({ status: getInactiveStatus(), deviceId, lastError: null, commandGate: 'closed' });
+    }
+
+    function connectDevice(fields, { isUserChoice = true } = {}) {
+        scanner.stopScan();
+        devices.rememberDevice(fields);
+        shouldBecomeDefault = isUserChoice;
+        setState({ status: 'connecting', deviceId: fields.id, lastError: null, commandGate: 'waiting' });
+        verifyAddress();
+    }
+
+    /** Confirms the serial number at the device's address, or finds its new address, before more is sent. */
+    function verifyAddress() {
+        abortTasks();
+        if (!environment.isForeground()) return setState({ commandGate: 'closed' });
+        if (!environment.hasWifi()) return markUnreachable('noWifi');
+        if (getState().status !== 'unreachable') setState({ commandGate: 'waiting' });
+        searchDevice();
+    }
+
+    function searchDevice() {
+        startSearch({
+            getKnownDevices: () => [getDevice()],
+            onProbeError: (target, error) => target.id === getState().deviceId && handleProbeError(error),
+            ssdpDelayMs: RECONNECT_SSDP_DELAY_MS,
+            signal: searchTask.restart(),
+        });
+    }
+
+    function markUnreachable(lastError) {
+        probeTask.abort();
+        prober.invalidateAddress(getState().deviceId);
+        if (!searchTask.isRunning() && environment.canUseNetwork()) searchDevice();
+        setState({ status: 'unreachable', lastError, commandGate: 'closed' });
+    }
+
+    function markReachable(commandGate) {
+        const isDenied = deniedIds.has(getState().deviceId);
+        searchTask.abort();
+        failureCount = 0;
+        scheduleProbe();
+        setState({ status: isDenied ? 'denied' : 'connected', lastError: isDenied ? 'denied' : null, commandGate });
+    }
+
+    function scheduleProbe() {
+        const signal = probeTask.restart();
+        const delayMs = deniedIds.has(getState().deviceId) ? DENIED_PROBE_INTERVAL_MS : PROBE_INTERVAL_MS;
+        scheduleCallback(() => probeDevice(signal), delayMs, signal);
+    }
+
+    async function probeDevice(signal = probeTask.restart()) {
+        const { error } = await prober.probeAddress(getDevice(), { signal });
+        if (error && !signal.aborted) handleProbeError(error);
+    }
+
+    function setProbeDenied(isDenied) {
+        isProbeDenied = isDenied;
+        if (isDenied) deniedIds.add(getState().deviceId);
+    }
+
+    function handleProbeResult({ fields, isDenied }) {
+        if (!isActive() || !environment.canUseNetwork()) return;
+        if (fields.id === getState().deviceId) {
+            if (shouldBecomeDefault) settings.setDefaultDevice(fields.id, { isExplicit: false });
+            shouldBecomeDefault = false;
+            setProbeDenied(isDenied);
+            markReachable('open');
+        } else if (isSameAddress(fields, getDevice())) {
+            markUnreachable('unreachable');
+        }
+    }
+
+    function handleProbeError(error) {
+        if (error instanceof DeniedError) {
+            // GET / was refused too, so the serial number is unverified and nothing may be sent.
+            setProbeDenied(true);
+            markReachable('closed');
+        } else if (getState().commandGate !== 'open' || ++failureCount >= MAX_CONSECUTIVE_FAILURE_COUNT) {
+            markUnreachable(error.code);
+        } else {
+            scheduleProbe();
+        }
+    }
+
+    function handleCommandAccepted(deviceId, { isKey }) {
+        if (deviceId !== getState().deviceId || !isMonitored()) return;
+        failureCount = 0;
+        if (isKey && !isProbeDenied && deniedIds.delete(deviceId)) markReachable('open');
+    }
+
+    function handleCommandError(deviceId, error) {
+        if (deviceId !== getState().deviceId || !isMonitored()) return;
+        if (error instanceof DeniedError && !deniedIds.has(deviceId)) {
+            deniedIds.add(deviceId);
+            markReachable('open');
+        } else if (error instanceof UnreachableError) {
+            // The command is the first failure and the probe, if it fails too, the second.
+            failureCount = MAX_CONSECUTIVE_FAILURE_COUNT - 1;
+            const signal = probeTask.restart();
+            probeDevice(signal);
+            if (!error.isTimeout) return;
+            setState({ commandGate: 'waiting' });
+            scheduleCallback(() => setState({ commandGate: 'closed' }), COMMAND_GRACE_PERIOD_MS, signal);
+        }
+    }
+
+    prober.onResult(handleProbeResult);
+    environment.onChange(() => isActive() && verifyAddress());
+    scanner.store.subscribe(() => isActive() || setState({ status: getInactiveStatus() }));
+    store.subscribe(({ status }, previous) => {
+        if (status !== previous.status && isActive()) analytics.track('connection_changed', { status });
+    });
+
+    return {
+        store,
+        getDevice,
+        selectDevice,
+        connectDevice,
+        verifyAddress,
+        markUnreachable,
+        isActive,
+        reconnectDevice: () => connectDevice(getDevice(), { isUserChoice: shouldBecomeDefault }),
+        requestProbe: () => getState().commandGate === 'open' && probeDevice(),
+        handleCommandAccepted,
+        handleCommandError,
+        onDeviceChange: (listener) =>
+            store.subscribe(({ deviceId }, previous) => deviceId !== previous.deviceId && listener(deviceId)),
+    };
+}
