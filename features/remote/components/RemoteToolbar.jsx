@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import ConnectionBanner from '../../../components/ConnectionBanner.jsx';
+import SegmentedControl from '../../../components/SegmentedControl.jsx';
+import { REMOTE_TEXT } from '../../../constants/messages.js';
+import { SPACING } from '../../../constants/theme.js';
+import { useConnectionNotice } from '../../../hooks/useConnectionNotice.js';
+import { useLayout } from '../../../hooks/useLayout.js';
+import AppShortcuts from './AppShortcuts.jsx';
+
+// The width at which the denied banner's menu path fits the toolbar's height, at the default text size.
+const MIN_DETAIL_WIDTH = 375;
+
+/** The mode toggle and the shortcuts. A banner takes their space instead of adding to it, so the keys stay in position. */
+export default function RemoteToolbar({ metrics, recentAppIds, mode, onModeChange }) {
+    const { tabWidth, fontScale } = useLayout();
+    const notice = useConnectionNotice();
+    const hasDetail = notice === 'denied' && metrics.hasShortcuts && tabWidth >= MIN_DETAIL_WIDTH && fontScale <= 1;
+    const hasToggle = !notice || (metrics.hasShortcuts && !hasDetail && fontScale <= 1);
+    return (
+        <View style={[styles.toolbar, { minHeight: metrics.toolbarHeight }]}>
+            {hasToggle && <SegmentedControl labels={REMOTE_TEXT.modes} value={mode} onChange={onModeChange} />}
+            {hasDetail ? <ConnectionBanner /> : <ConnectionBanner detail={null} />}
+            {!notice && metrics.hasShortcuts && <AppShortcuts recentAppIds={recentAppIds} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    toolbar: { gap: SPACING.small },
+});

@@ -1,0 +1,8 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { useServices } from './useServices.js';
+
+export function useConnectionState() {
+    const selectState = useShallow(({ status, deviceId, lastError }) => ({ status, deviceId, lastError }));
+    return useStore(useServices().connection.store, selectState);
+}
