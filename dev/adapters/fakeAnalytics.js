@@ -1,0 +1,5 @@
+/** Records analytics events in memory. */
+export function createFakeAnalytics() {
+    const events = [];
+    return { events, track: (name, props) => events.push({ name, props }) };
+}

@@ -1,0 +1,4 @@
+import { createExportedSite } from '../server/exportedSite.js';
+import { runPreviewCommand } from './previewCommand.js';
+
+await runPreviewCommand(createExportedSite);
