@@ -15,13 +15,13 @@ export default function Banner({ tone = 'warning', icon = TriangleAlert, message
     useAnnouncement(useIsFocused() && message);
     return (
         <View style={[styles.banner, TONES[tone].chip]} aria-live="polite">
-            <View style={[styles.row, isLargeText && styles.column]}>
+            <View style={styles.row}>
                 {tone === 'info' ? (
                     <Spinner />
                 ) : (
                     !isCompact && !isLargeText && <Icon glyph={icon} size={18} color={tone} />
                 )}
-                <AppText variant="control" style={[styles.message, !isLargeText && styles.flexible]}>
+                <AppText variant="control" style={styles.message}>
                     {message}
                 </AppText>
                 {children}
@@ -45,9 +45,8 @@ export default function Banner({ tone = 'warning', icon = TriangleAlert, message
 const styles = StyleSheet.create({
     banner: { paddingHorizontal: SPACING.medium, borderRadius: RADII.banner, borderWidth: 1 },
     row: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.small, minHeight: SIZES.target },
-    column: { flexDirection: 'column', alignItems: 'flex-start', paddingVertical: SPACING.tiny },
-    message: { paddingVertical: SPACING.tiny },
-    flexible: { flex: 1 },
+
+    message: { flex: 1, paddingVertical: SPACING.tiny },
     action: { alignItems: 'center', justifyContent: 'center' },
     detail: { paddingBottom: SPACING.small },
 });

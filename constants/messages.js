@@ -5,6 +5,7 @@ export const UNNAMED_DEVICE = 'Streaming device';
 export const ERROR_MESSAGES = {
     unreachable: 'The device didn’t answer. Check that it’s on and uses the same Wi-Fi.',
     notSent: 'Couldn’t send. The device isn’t answering.',
+    notAllowed: 'Couldn’t send. The device doesn’t allow it yet.',
     denied: 'Enable control by mobile apps in the device settings.',
     notFound: 'That isn’t available on this device.',
     busy: 'The device is still starting up. Try again in a moment.',
@@ -144,7 +145,7 @@ export const KEYBOARD_TEXT = {
     placeholder: 'Type here',
     hint: 'Open a text box on the TV, and your text appears there.',
     sendAll: 'Send all',
-    sendAllHint: 'Finish typing, then send it in one go',
+    sendAllHint: 'Type first, then send',
     hide: 'Hide',
     hideHint: 'For passwords',
     backspace: 'Backspace',
@@ -158,7 +159,7 @@ export const APPS_TEXT = {
     title: 'Channels & Apps',
     segments: { apps: 'Apps', channels: 'TV channels' },
     filter: 'Filter',
-    placeholders: { apps: 'Filter apps', channels: 'Filter by name or number' },
+    placeholders: { apps: 'Filter apps', channels: 'Filter channels' },
     empty: {
         apps: 'No apps reported by the device.',
         channels: 'No TV channels yet. Connect an antenna and scan for channels in the TV’s Live TV settings.',
@@ -169,7 +170,7 @@ export const APPS_TEXT = {
 
 export const SEARCH_TEXT = {
     title: 'Search',
-    placeholder: 'Movies, shows, channels',
+    placeholder: 'Movie or channel',
     onDevice: 'Search on device',
     installed: 'Search installed channels',
     recent: 'Recent searches',

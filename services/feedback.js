@@ -1,3 +1,6 @@
+// The connection banner gives the advice for these two, so the toast only reports the lost key.
+const TOAST_ERROR_CODES = { unreachable: 'notSent', denied: 'notAllowed' };
+
 /** Haptics, subject to the setting, and the report of a failed command. */
 export function createFeedback({ haptics, settings, toasts }) {
     /** `style` is 'light', 'medium' or 'error'. */
@@ -9,7 +12,7 @@ export function createFeedback({ haptics, settings, toasts }) {
     function reportCommandResult(error) {
         if (!error || error.code === 'cancelled') return;
         playHaptic('error');
-        toasts.showError(error.code === 'unreachable' ? 'notSent' : error.code);
+        toasts.showError(TOAST_ERROR_CODES[error.code] ?? error.code);
     }
 
     return { playHaptic, reportCommandResult };

@@ -21,9 +21,9 @@ export function createLanNetwork() {
     return {
         httpAdapter: sendNodeRequest,
         createUdpSocket: (options) => createNodeUdpSocket(options, getPhoneNetwork().ipAddress),
-        getSnapshot: () => ({ phone: getPhoneNetwork(), devices: null }),
+        getPhoneNetwork,
         subscribe(listener) {
-            const timer = setInterval(listener, INTERFACE_POLL_INTERVAL_MS);
+            const timer = setInterval(listener, INTERFACE_POLL_INTERVAL_MS).unref();
             return () => clearInterval(timer);
         },
     };

@@ -54,12 +54,23 @@ export function createVirtualNetwork({ devices, deliverRequest }) {
         return { ...state, activeAppName, recentCommands: device.getCommandLog().slice(-RECENT_COMMAND_COUNT) };
     }
 
-    function getSnapshot() {
-        const { isMulticastBlocked, ...phone } = getState();
-        return { phone, isMulticastBlocked, devices: devices.map(getDeviceSnapshot) };
+    function getPhoneNetwork() {
+        const { isMulticastBlocked, ...phoneNetwork } = getState();
+        return phoneNetwork;
     }
+
+    const getSimulationState = () => ({ ...getState(), devices: devices.map(getDeviceSnapshot) });
 
     devices.forEach((device) => device.subscribe(() => setState({})));
 
-    return { devices, httpAdapter: routeRequest, createUdpSocket, getState, setState, getSnapshot, subscribe };
+    return {
+        devices,
+        httpAdapter: routeRequest,
+        createUdpSocket,
+        getState,
+        setState,
+        getPhoneNetwork,
+        getSimulationState,
+        subscribe,
+    };
 }

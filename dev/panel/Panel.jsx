@@ -12,8 +12,8 @@ export default function Panel({ relay }) {
     const { snapshot } = useStore(relay.store);
     const setSwitches = (changes, deviceIndex) => relay.callRelay('setSwitches', { deviceIndex, changes });
     if (!snapshot) return null;
-    const { phone, isMulticastBlocked, devices } = snapshot;
-    if (!devices) {
+    const { phone, simulation } = snapshot;
+    if (!simulation) {
         return (
             <section>
                 <h2>Real network</h2>
@@ -26,14 +26,10 @@ export default function Panel({ relay }) {
             <section>
                 <h2>Simulated home</h2>
                 <p>Nothing leaves this computer. The arrow keys, Enter and Escape work as the D-pad.</p>
-                <Switches
-                    switches={NETWORK_SWITCHES}
-                    values={{ ...phone, isMulticastBlocked }}
-                    onChange={setSwitches}
-                />
+                <Switches switches={NETWORK_SWITCHES} values={simulation} onChange={setSwitches} />
             </section>
             <div className="devices">
-                {devices.map((device, index) => (
+                {simulation.devices.map((device, index) => (
                     <DeviceCard
                         key={device.serialNumber}
                         device={device}

@@ -14,7 +14,7 @@ const drawMark = (scale) =>
     `<g transform="translate(50 50) scale(${scale}) translate(-50 -49)" fill="none" stroke="${COLORS.text}"
         stroke-width="4" stroke-linecap="round" stroke-linejoin="round">
         <path d="M17 56a6.5 6.5 0 0 1 13 0v5h40v-5a6.5 6.5 0 0 1 13 0v11a6 6 0 0 1-6 6H23a6 6 0 0 1-6-6z"/>
-        <path d="M23.5 49v-7a7 7 0 0 1 7-7h2M76.5 49v-7a7 7 0 0 1-7-7h-2M27 73v6M73 73v6"/>
+        <path d="M23.5 49v-7a7 7 0 0 1 7-7h2M76.5 49v-7a7 7 0 0 0-7-7h-2M27 73v6M73 73v6"/>
         <path d="M54 18 40 37h9l-3 15 14-19h-9z" fill="${COLORS.text}" stroke-width="2"/>
      </g>`;
 

@@ -43,7 +43,7 @@ export function attachRelay(webSocket, network) {
 
     function sendSnapshot() {
         snapshotTimer = null;
-        sendMessage({ snapshot: network.getSnapshot() });
+        sendMessage({ snapshot: { phone: network.getPhoneNetwork(), simulation: network.getSimulationState?.() } });
     }
 
     const unsubscribe = network.subscribe(() => (snapshotTimer ??= setTimeout(sendSnapshot, SNAPSHOT_INTERVAL_MS)));

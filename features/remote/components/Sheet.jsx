@@ -22,6 +22,8 @@ export default function Sheet({ title, onClose, children }) {
                 <View style={styles.column}>
                     <BottomSheet
                         enablePanDownToClose
+                        enableOverDrag={false}
+                        overDragResistanceFactor={0}
                         accessible={false}
                         accessibilityRole={null}
                         accessibilityLabel={null}

@@ -6,6 +6,8 @@ const CAPTION_HEIGHT = 22;
 const MAX_PAD_SIZE = 320;
 const KEY_ROW_COUNT = 3;
 const GAP_COUNT = 5;
+// The longest banner message and its action at the default text size, and the banner's padding.
+const BANNER = { textWidth: 440, actionWidth: 36, horizontalPadding: 40, verticalPadding: 10 };
 
 // From the tallest layout to the shortest: the shortcuts go first, then the captions.
 const TIERS = [
@@ -23,9 +25,14 @@ export function computeRemoteMetrics({ height, tabWidth, gutter, topInset, tabBo
     const titleHeight = getLineHeight(TEXT_VARIANTS.caption) + getLineHeight(TEXT_VARIANTS.title);
     const width = Math.min(tabWidth, SIZES.remoteWidth) - 2 * gutter;
 
+    const bannerTextWidth = width - BANNER.horizontalPadding - BANNER.actionWidth * fontScale;
+    const bannerLineCount = Math.ceil((BANNER.textWidth * fontScale) / bannerTextWidth);
+    const bannerHeight = bannerLineCount * getLineHeight(TEXT_VARIANTS.control) + BANNER.verticalPadding;
+
     const candidates = TIERS.map((tier) => {
         const rockerWidth = Math.max(SIZES.target, tier.keySize - 4);
-        const toolbarHeight = TOGGLE_HEIGHT + (tier.hasShortcuts ? SPACING.small + SHORTCUTS_HEIGHT : 0);
+        const controlsHeight = TOGGLE_HEIGHT + (tier.hasShortcuts ? SPACING.small + SHORTCUTS_HEIGHT : 0);
+        const toolbarHeight = Math.max(controlsHeight, bannerHeight);
         const keyRowsHeight = KEY_ROW_COUNT * (tier.keySize + (tier.hasCaptions ? CAPTION_HEIGHT : 0));
         const fixedHeight =
             Math.max(titleHeight, tier.keySize) + toolbarHeight + keyRowsHeight + GAP_COUNT * SPACING.small;

@@ -14,11 +14,11 @@ import { useConnectionNotice } from '../../../hooks/useConnectionNotice.js';
 const PAD_SIZE = 156;
 
 /** Follows a search on the device. It never reports success, since a device answers 200 even if it ignores the search. */
-export default function DeviceSearchGuide({ device, onType }) {
+export default function DeviceSearchGuide({ device, onType, onLayout }) {
     const mayIgnoreSearch = !(parseInt(device.softwareVersion, 10) < SEARCH_WITHDRAWN_OS_VERSION);
     if (useConnectionNotice()) return null;
     return (
-        <View style={styles.card} aria-live="polite">
+        <View style={styles.card} aria-live="polite" onLayout={onLayout}>
             <AppText variant="strong">{mayIgnoreSearch ? SEARCH_TEXT.fallbackTitle : SEARCH_TEXT.checkTv}</AppText>
             {mayIgnoreSearch && <AppText color="secondaryText">{SEARCH_TEXT.fallbackBody}</AppText>}
             <View style={styles.keys}>

@@ -1,6 +1,7 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Search from 'lucide-react-native/icons/search';
 import Tv from 'lucide-react-native/icons/tv';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppGrid from '../../../components/AppGrid.jsx';
 import Button from '../../../components/Button.jsx';
@@ -21,9 +22,14 @@ import RecentSearches from './RecentSearches.jsx';
 
 export default function SearchScreen() {
     const device = useSelectedDevice();
-    const { gutter } = useLayout();
+    const { gutter, isCompact, isLargeText } = useLayout();
+    const scrollViewRef = useRef(null);
     const { query, target, errorCode, isSent, changeQuery, runSearch, typeOnDevice } = useSearch();
     if (!device) return <NoDeviceScreen title={SEARCH_TEXT.title} />;
+
+    function revealGuide({ nativeEvent }) {
+        if (isCompact || isLargeText) scrollViewRef.current.scrollTo({ y: nativeEvent.layout.y, animated: false });
+    }
 
     const options = (
         <ButtonRow>
@@ -61,10 +67,10 @@ export default function SearchScreen() {
             {target === 'installed' && query.trim() !== '' ? (
                 <AppGrid query={query} header={options} maxWidth={SIZES.contentWidth} />
             ) : (
-                <ScreenBody isTab>
+                <ScreenBody isTab ref={scrollViewRef}>
                     {options}
                     <ConnectionBanner />
-                    {isSent && <DeviceSearchGuide device={device} onType={typeOnDevice} />}
+                    {isSent && <DeviceSearchGuide device={device} onType={typeOnDevice} onLayout={revealGuide} />}
                     <RecentSearches onSelect={(text) => runSearch(target, text)} />
                 </ScreenBody>
             )}
