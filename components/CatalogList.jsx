@@ -28,11 +28,12 @@ export default function CatalogList({ listName, query, header, renderEntry, ...l
     }
 
     const retryAction = { label: COMMON_TEXT.tryAgain, onPress: refreshEntries };
-    const banner = isDisabled ? (
-        <ConnectionBanner />
-    ) : (
-        errorCode && <Banner message={getErrorMessage(errorCode)} action={retryAction} />
-    );
+    const banner =
+        isDisabled || errorCode === 'denied' ? (
+            <ConnectionBanner fallbackNotice="denied" />
+        ) : (
+            errorCode && <Banner message={getErrorMessage(errorCode)} action={retryAction} />
+        );
 
     return (
         <FlatList

@@ -11,9 +11,9 @@ import Banner from './Banner.jsx';
 const HELP_ACTION = { label: COMMON_TEXT.help, onPress: () => router.navigate('/help') };
 
 /** Says why the selected device cannot be controlled, and what to do. Renders nothing while it can be. */
-export default function ConnectionBanner(overrides) {
+export default function ConnectionBanner({ fallbackNotice = null, ...overrides }) {
     const { connection } = useServices();
-    const notice = useConnectionNotice();
+    const notice = useConnectionNotice() ?? fallbackNotice;
     const noticeProps = {
         waking: { tone: 'info', message: POWER_TEXT.waking, action: null },
         fullyOff: { tone: 'error', message: getErrorMessage('fullyOff') },

@@ -8,11 +8,20 @@ import { useServices } from '../hooks/useServices.js';
 const MAX_PRESS_DURATION_MS = 10 * 60 * 1000;
 const MAX_PRESS_DISTANCE = 60;
 
-/** Screen readers and keyboards activate a control without a touch, and each platform reports that differently. */
+// The gesture handler treats Enter and Space as a touch, so the click that they cause would double the key.
+function preventKeyboardClick(event) {
+    if (event.key === 'Enter' || event.key === ' ') event.preventDefault();
+}
+
+/** Screen readers activate a control without a touch, and each platform reports that differently. */
 const getActivationProps = Platform.select({
     ios: (onActivate) => ({ onAccessibilityTap: onActivate }),
     android: (onActivate) => ({ accessibilityActions: [{ name: 'activate' }], onAccessibilityAction: onActivate }),
-    web: (onActivate) => ({ onClick: ({ detail }) => detail === 0 && onActivate() }),
+    web: (onActivate) => ({
+        onClick: ({ detail }) => detail === 0 && onActivate(),
+        onKeyDown: preventKeyboardClick,
+        onKeyUp: preventKeyboardClick,
+    }),
 });
 
 /** A remote key. It uses a gesture handler because Pressable ignores a second finger, which would lose a key. */

@@ -1,4 +1,4 @@
-import { createSwipeTracker } from '../../features/remote/utils/swipeTracker.js';
+import { createTouchpadRecognizer } from '../../features/remote/utils/touchpadRecognizer.js';
 import { parseAddressInput } from '../../utils/ipv4.js';
 import { createNameFilter } from '../../utils/nameFilter.js';
 
@@ -61,16 +61,19 @@ test.each([
 test.each([
     ['120,0', ['Right', 'Right', 'Right']],
     ['39,0', []],
+    ['5,5', ['Select']],
+    ['30,0 0,0', []],
     ['0,-30 0,-85', ['Up', 'Up']],
     ['40,25 80,50 120,75', ['Right', 'Right', 'Right']],
     ['45,0 0,0 0,40', ['Right', 'Left', 'Down']],
-])('a swipe through %s sends %j', (points, expectedKeys) => {
+])('a touch through %s sends %j', (points, expectedKeys) => {
     const keys = [];
-    const tracker = createSwipeTracker((key) => keys.push(key));
-    tracker.beginSwipe({ absoluteX: 0, absoluteY: 0 });
-    for (const point of points.split(' ')) {
-        const [absoluteX, absoluteY] = point.split(',').map(Number);
-        tracker.updateSwipe({ absoluteX, absoluteY });
-    }
+    const recognizer = createTouchpadRecognizer((key) => keys.push(key));
+    const positions = points
+        .split(' ')
+        .map((point) => ({ x: Number(point.split(',')[0]), y: Number(point.split(',')[1]) }));
+    recognizer.beginTouch({ x: 0, y: 0, pointerCount: 1 });
+    positions.slice(0, -1).forEach(recognizer.moveTouch);
+    recognizer.endTouch(positions.at(-1));
     expect(keys).toEqual(expectedKeys);
 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createFakeDevice } from '../../dev/fakeDevice/createFakeDevice.js';
 import * as documents from '../../dev/fakeDevice/documents.js';
 import { TV_PROFILE } from '../../dev/fakeDevice/profiles.js';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { ERROR_MESSAGES } from '../../constants/messages.js';
 import { advanceTime, startConnectedApp } from '../support/testApp.js';
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 export const ADDRESSES = ['192.168.1.2', '192.168.1.3', '192.168.1.4', '192.168.1.5'];
 const deviceIndex = fc.nat(1);

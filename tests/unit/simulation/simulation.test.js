@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { captureAppError } from '../../../utils/errors.js';
 import { scenario } from './actions.js';
 import { runScenario } from './runScenario.js';
