@@ -2,7 +2,11 @@ import { defineConfig } from '@playwright/test';
 import { getChromiumOptions } from './dev/scripts/chromium.js';
 
 export default defineConfig({
-    testDir: 'tests/browser',
+    projects: ['browser', 'network'].map((name) => ({
+        name,
+        testDir: `tests/${name}`,
+        outputDir: `test-results/${name}`,
+    })),
     fullyParallel: true,
     forbidOnly: Boolean(process.env.CI),
     reporter: 'list',

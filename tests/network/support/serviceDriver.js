@@ -1,0 +1,24 @@
+export function waitForState(store, isExpected) {
+    return new Promise((resolve) => {
+        const unsubscribe = store.subscribe(checkState);
+        function checkState() {
+            if (!isExpected(store.getState())) return;
+            unsubscribe();
+            resolve();
+        }
+        checkState();
+    });
+}
+
+export async function scanForDevice({ scanner }, { serialNumber }) {
+    const findDevice = () => scanner.store.getState().foundDevices.find(({ id }) => id === serialNumber);
+    scanner.startScan();
+    await waitForState(scanner.store, findDevice);
+    return findDevice();
+}
+
+export async function scanAndConnect(app, profile) {
+    app.connection.connectDevice(await scanForDevice(app, profile));
+    await waitForState(app.connection.store, ({ status }) => status === 'connected');
+    return app;
+}
