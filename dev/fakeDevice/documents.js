@@ -53,7 +53,14 @@ export function renderChannels({ channels }) {
     return renderDocument('tv-channels', channels.map(renderChannel).join('\n'));
 }
 
-export function renderSsdpResponse({ ip, port, serialNumber }) {
+export function renderSsdpResponse({ ip, port, serialNumber, softwareVersion }) {
     const headers = ['ST: roku:ecp', `USN: uuid:roku:ecp:${serialNumber}`, `LOCATION: http://${ip}:${port}/`];
-    return ['HTTP/1.1 200 OK', 'Cache-Control: max-age=3600', ...headers, '', ''].join('\r\n');
+    return [
+        'HTTP/1.1 200 OK',
+        'Cache-Control: max-age=3600',
+        `Server: Roku/${softwareVersion} UPnP/1.0`,
+        ...headers,
+        '',
+        '',
+    ].join('\r\n');
 }

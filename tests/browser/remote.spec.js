@@ -1,4 +1,5 @@
 import { expect, expectCommands, expectDeviceState, test } from './support/fixtures.js';
+import { installRenderLog } from './support/renderLog.js';
 import { getCenter } from './support/touch.js';
 
 const getPressPaths = (keys) => keys.split(' ').map((key) => `/keypress/${key}`);
@@ -137,4 +138,15 @@ test('on a wide window the panel shows the fake TV and applies its switches', as
     await page.screenshot({ path: 'test-results/screens/preview.png' });
     await card.getByLabel('Network access').selectOption('limited');
     await expectDeviceState(tv, { accessMode: 'limited' });
+});
+
+test('a key re-renders nothing but itself', async ({ app, page, tv }) => {
+    await page.addInitScript(installRenderLog);
+    await page.reload();
+    await expect(page.getByRole('status')).toHaveText('Connected · Home screen');
+    await app.tapButton('Up');
+    await page.evaluate(() => (window.renderLog = []));
+    for (const name of ['Volume up', 'Down', 'Home']) await app.tapButton(name);
+    await expectCommands(tv, getPressPaths('Up VolumeUp Down Home'));
+    expect(await page.evaluate(() => [...new Set(window.renderLog)])).toEqual(['VolumeUp', 'Down', 'Home']);
 });

@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { DEVICE_PORT, SSDP_ADDRESS, SSDP_PORT, WAKE_ON_LAN_PORT } from '../../../constants/protocol.js';
 import { createFakeDevice } from '../../../dev/fakeDevice/createFakeDevice.js';
 import { startDeviceServer } from '../../../dev/fakeDevice/httpServer.js';
+import { scheduleCallback } from '../../../utils/timers.js';
 import { prepareIsolatedNamespace, runIpCommand } from './ipCommand.js';
 
 const LINK_NAME = 'devices0';
@@ -24,6 +25,7 @@ async function attachDevice(device) {
     const server = await startDeviceServer(device, { host: ip, port: DEVICE_PORT });
     const sockets = await Promise.all([bindSocket(SSDP_PORT), bindSocket(WAKE_ON_LAN_PORT), bindSocket(0, ip)]);
     const [ssdpSocket, wakeSocket, responseSocket] = sockets;
+    const controller = new AbortController();
     ssdpSocket.addMembership(SSDP_ADDRESS, ip);
     wakeSocket.on('message', device.handleDatagram);
     ssdpSocket.on('message', (message, { address, port }) => {
@@ -31,11 +33,12 @@ async function attachDevice(device) {
         const sendResponse = () => responseSocket.send(response, port, address);
         if (!response) return;
         if (device.getState().hasSsdpJitter)
-            setTimeout(sendResponse, Math.random() * 1000 * /MX: (\d+)/i.exec(message)[1]);
+            scheduleCallback(sendResponse, Math.random() * 1000 * /MX: (\d+)/i.exec(message)[1], controller.signal);
         else sendResponse();
     });
 
     return async function detachDevice() {
+        controller.abort();
         sockets.forEach((socket) => socket.close());
         await server.close();
         runIpCommand(`address del ${ip}/32 dev ${LINK_NAME}`);
