@@ -31,7 +31,7 @@ export const ERROR_MESSAGES = {
     queryEmpty: 'Type what you’re looking for first.',
     queryTooLong: `A search can have at most ${MAX_QUERY_LENGTH} characters.`,
     textTooLong: `The limit is ${MAX_TEXT_LENGTH} characters. Shorten the text to send it.`,
-    textInterrupted: 'Typing stopped and some text was not sent, so the TV may show only part of it.',
+    textInterrupted: 'Typing stopped, so some of it was not sent or not confirmed. Check what the TV shows.',
     storageRead: 'Some saved data couldn’t be read. If something is missing, restart Sofazap.',
     storageWrite: 'Couldn’t save on this phone. Free up some space, then restart Sofazap.',
     unexpected: 'Something went wrong. Try again.',
@@ -57,7 +57,7 @@ export const CONNECTION_TEXT = {
     connecting: 'Connecting…',
     notConnected: 'Not connected',
     reconnecting: 'Reconnecting… Check that the device is on.',
-    idle: 'Auto-connect is off.',
+    idle: 'Ready to connect.',
 };
 
 export const POWER_TEXT = {

@@ -12,7 +12,7 @@ export const STATUS_REFRESH_DELAY_MS = 1200;
 export const HOLD_THRESHOLD_MS = 350;
 export const LONG_PRESS_DURATION_MS = 500;
 export const KEY_REPEAT_INTERVAL_MS = 150;
-export const RELEASE_SEARCH_TIMEOUT_MS = 60000;
+export const RELEASE_SEARCH_TIMEOUT_MS = 10 * 60 * 1000;
 
 export const SCAN_DURATION_MS = 8000;
 export const ADDRESS_POLL_INTERVAL_MS = 2000;

@@ -29,12 +29,15 @@ export function createListCache(
         const device = connection.getDevice();
         if (connection.store.getState().commandGate !== 'open') return;
         const signal = refreshTask.restart();
+        const wasDenied = store.getState().errorCode === 'denied';
         store.setState({ errorCode: null });
         const { value, error } = await captureAppError(fetchEntries(device, { signal }));
         if (signal.aborted) return;
         if (error) {
             store.setState({ errorCode: error.code });
-            connection.requestProbe();
+            // Reported once, or a device that accepts keys but refuses this list would alternate between two states.
+            if (error.code === 'denied' && !wasDenied) connection.handleCommandError(device.id, error);
+            else connection.requestProbe();
             return;
         }
         const fetchedAt = new Date().toISOString();

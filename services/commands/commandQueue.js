@@ -1,5 +1,6 @@
 import { MAX_PENDING_ITEM_COUNT } from '../../constants/limits.js';
 import { AppError, captureAppError, DeniedError, UnreachableError } from '../../utils/errors.js';
+import { waitForState } from '../../utils/stores.js';
 
 // Gated items follow the connection's command gate; the others go to any device whose address is verified.
 const isGated = ({ kind }) => kind === 'key' || kind === 'text';
@@ -41,9 +42,10 @@ export function createCommandQueue({ deviceApi, prober, connection, environment 
 
     function handleRequestError(item, error) {
         if (item.rejection) return item.rejection;
-        if (item.kind === 'maintenance' && error instanceof UnreachableError) return error;
+
         if (error.isTimeout) discardItems(({ deviceId }) => (deviceId === item.deviceId ? error : null));
-        connection.handleCommandError(item.deviceId, error);
+        if (item.kind !== 'maintenance' || error instanceof DeniedError)
+            connection.handleCommandError(item.deviceId, error);
         return error;
     }
 
@@ -51,6 +53,7 @@ export function createCommandQueue({ deviceApi, prober, connection, environment 
         const preparationError = item.prepareItem && (await item.prepareItem());
         if (preparationError || item.rejection) return handleRequestError(item, preparationError);
         for (const path of item.paths) {
+            if (isWaiting(item)) await waitForState(connection.store, () => !isWaiting(item));
             const address = prober.getVerifiedAddress(item.deviceId);
             if (item.rejection || !address) return item.rejection ?? new UnreachableError('No verified address');
             const { error } = await captureAppError(deviceApi.sendCommand(address, path));
@@ -60,12 +63,12 @@ export function createCommandQueue({ deviceApi, prober, connection, environment 
         return null;
     }
 
-    function canStartItem(item) {
-        return !activeItem && item && (!isGated(item) || connection.store.getState().commandGate === 'open');
+    function isWaiting(item) {
+        return isGated(item) && !item.rejection && connection.store.getState().commandGate === 'waiting';
     }
 
     async function processItems() {
-        while (canStartItem(pendingItems[0])) {
+        while (!activeItem && pendingItems.length > 0 && !isWaiting(pendingItems[0])) {
             const item = pendingItems.shift();
             activeItem = item;
             const error = await sendItem(item);

@@ -1,4 +1,5 @@
 import { RECONNECT_SSDP_DELAY_MS, RELEASE_SEARCH_TIMEOUT_MS } from '../../constants/timeouts.js';
+import { DeniedError } from '../../utils/errors.js';
 import { createDeadline, createTaskController } from '../../utils/timers.js';
 import { getKeyPath } from '../protocol/commandPaths.js';
 
@@ -7,13 +8,15 @@ export function createHeldKeys({ commandQueue, connection, prober, startSearch, 
     // Holds whose keyup failed. The device may still repeat the key, so each is released at the next contact.
     const unreleasedHolds = new Set();
     const searchTask = createTaskController();
+    let searchEndTime = 0;
 
     function searchUnreleasedDevices() {
-        if (unreleasedHolds.size === 0 || !environment.canUseNetwork()) return searchTask.abort();
+        const remainingMs = searchEndTime - Date.now();
+        if (unreleasedHolds.size === 0 || remainingMs <= 0 || !environment.canUseNetwork()) return searchTask.abort();
         startSearch({
             getKnownDevices: () => [...unreleasedHolds].map(({ device }) => device),
             ssdpDelayMs: RECONNECT_SSDP_DELAY_MS,
-            signal: createDeadline(RELEASE_SEARCH_TIMEOUT_MS, searchTask.restart()).signal,
+            signal: createDeadline(remainingMs, searchTask.restart()).signal,
         });
     }
 
@@ -42,6 +45,9 @@ export function createHeldKeys({ commandQueue, connection, prober, startSearch, 
             hold.isKeyupPending = false;
             if (!error || unreleasedHolds.has(hold)) return;
             unreleasedHolds.add(hold);
+            // A denied device is probed every 2 s anyway.
+            if (error instanceof DeniedError) return;
+            searchEndTime = Date.now() + RELEASE_SEARCH_TIMEOUT_MS;
             searchUnreleasedDevices();
         }
         hold.isKeyupPending = true;
@@ -62,7 +68,11 @@ export function createHeldKeys({ commandQueue, connection, prober, startSearch, 
 
     return function holdKey(key) {
         const hold = { key, device: connection.getDevice(), isDown: false, isKeyupPending: false };
-        commandQueue.enqueueItem({ paths: generateKeydown(hold), onSettled: feedback.reportCommandResult });
+        function handleResult(error) {
+            if (error instanceof DeniedError) hold.isDown = false;
+            feedback.reportCommandResult(error);
+        }
+        commandQueue.enqueueItem({ paths: generateKeydown(hold), onSettled: handleResult });
         return () => hold.device && enqueueKeyup(hold, 'release');
     };
 }

@@ -11,13 +11,30 @@ export function createTextField(text = '') {
     return { text, targetCharacters: [], deviceCharacters: [], isSubmitted: false, isStopped: false };
 }
 
-function getCommonPrefixLength({ deviceCharacters, targetCharacters }) {
-    const index = deviceCharacters.findIndex((character, position) => character !== targetCharacters[position]);
-    return index === -1 ? deviceCharacters.length : index;
+function getCommonPrefixLength(first, second) {
+    const mismatchIndex = first.findIndex((character, index) => character !== second[index]);
+    return mismatchIndex === -1 ? first.length : mismatchIndex;
 }
 
-export function countRemainingRequests(field) {
-    return field.deviceCharacters.length + field.targetCharacters.length - 2 * getCommonPrefixLength(field);
+export function countRemainingRequests({ deviceCharacters, targetCharacters }) {
+    const prefixLength = getCommonPrefixLength(deviceCharacters, targetCharacters);
+    return deviceCharacters.length + targetCharacters.length - 2 * prefixLength;
+}
+
+export function hasTypedText({ text, deviceCharacters }) {
+    return text !== '' || deviceCharacters.some((character) => character !== UNKNOWN_CHARACTER);
+}
+
+/** Returns what an edit inserted. An edit that keeps less than half of `oldText` counts as a replacement. */
+export function getInsertedText(oldText, newText) {
+    const [oldCharacters, newCharacters] = [Array.from(oldText), Array.from(newText)];
+    const prefixLength = getCommonPrefixLength(oldCharacters, newCharacters);
+    const suffixLength = getCommonPrefixLength(
+        oldCharacters.slice(prefixLength).reverse(),
+        newCharacters.slice(prefixLength).reverse(),
+    );
+    if (prefixLength + suffixLength < oldCharacters.length / 2) return newText;
+    return newCharacters.slice(prefixLength, newCharacters.length - suffixLength).join('');
 }
 
 /** Accounts for one character that the device held before the phone typed anything. */
@@ -38,7 +55,7 @@ export function createRetypedField(field) {
 export function* generateFieldPaths(field) {
     const { deviceCharacters } = field;
     while (!field.isStopped && countRemainingRequests(field) > 0) {
-        if (getCommonPrefixLength(field) < deviceCharacters.length) {
+        if (getCommonPrefixLength(deviceCharacters, field.targetCharacters) < deviceCharacters.length) {
             yield getKeyPath('Backspace');
             deviceCharacters.pop();
         } else {

@@ -7,6 +7,8 @@ import {
     createRetypedField,
     createTextField,
     generateFieldPaths,
+    getInsertedText,
+    hasTypedText,
 } from './textField.js';
 
 const PROGRESS_MIN_REQUEST_COUNT = 12;
@@ -24,6 +26,7 @@ export function createTextSync({ commandQueue, connection, feedback, analytics }
     const sessionFields = new Set();
     let field = createTextField();
 
+    const isAwaitingEnter = () => field.isSubmitted && !field.isStopped;
     const isTooLong = () => splitTypableCharacters(field.text).length > MAX_TEXT_LENGTH;
 
     function showField(nextField) {
@@ -33,13 +36,16 @@ export function createTextSync({ commandQueue, connection, feedback, analytics }
         store.setState({ text: field.text, errorCode });
     }
 
-    /** Stops `failedField` and all text queued after it, which would otherwise go into the wrong field. */
-    function stopFields(failedField) {
-        const stoppedFields = [failedField, ...queuedFields];
-        stoppedFields.forEach((stoppedField) => Object.assign(stoppedField, { isStopped: true, isSubmitted: false }));
+    /** Stops all queued text, since text after a failure would go into the wrong field, and shows the earliest. */
+    function stopSending() {
+        const stoppedFields = [...queuedFields];
+        stoppedFields.forEach((stoppedField) => (stoppedField.isStopped = true));
         queuedFields.clear();
         store.setState({ progress: null });
-        showField(stoppedFields.find((stoppedField) => sessionFields.has(stoppedField)) ?? field);
+        const restoredField = stoppedFields.find(
+            (candidate) => sessionFields.has(candidate) && hasTypedText(candidate),
+        );
+        showField(restoredField ?? (stoppedFields.includes(field) ? createTextField() : field));
     }
 
     function* generatePaths(sentField) {
@@ -60,7 +66,7 @@ export function createTextSync({ commandQueue, connection, feedback, analytics }
     function sendField(sentField) {
         function handleResult(error) {
             if (!error || sentField.isStopped) return;
-            stopFields(sentField);
+            stopSending();
             // The Keyboard screen shows its own message for a field that it displays.
             if (sentField === field) feedback.playHaptic('error');
             else feedback.reportCommandResult(error);
@@ -77,30 +83,29 @@ export function createTextSync({ commandQueue, connection, feedback, analytics }
         if (errorCode === null && (isForced || !isBuffered)) sendField(field);
     }
 
-    /** A submitted text stays visible until its Enter is accepted. What is typed meanwhile starts the next field. */
-    function getTextAfterSubmit(text) {
-        if (text.startsWith(field.text)) return text.slice(field.text.length);
-        const isSingleDeletion = text === Array.from(field.text).slice(0, -1).join('');
-        return isSingleDeletion ? '' : text;
-    }
-
     function setText(text) {
-        showField(field.isSubmitted ? createTextField(getTextAfterSubmit(text)) : Object.assign(field, { text }));
+        if (isAwaitingEnter()) {
+            // A submitted text stays visible until its Enter is accepted. What is typed meanwhile starts the next field.
+            showField(createTextField(getInsertedText(field.text, text)));
+        } else if (!field.isSubmitted || field.text === '' || !text.startsWith(field.text)) {
+            // Text appended after a failed submit is meant for the next field, often a password, and is ignored.
+            showField(Object.assign(field, { text, isSubmitted: false }));
+        }
         synchronizeField();
     }
 
     function deleteCharacter() {
-        if (field.isSubmitted) showField(createTextField());
         if (field.text !== '') return setText(Array.from(field.text).slice(0, -1).join(''));
-        addUnknownCharacter(field);
+        if (isAwaitingEnter()) showField(createTextField());
+        if (!field.isStopped) addUnknownCharacter(field);
         synchronizeField({ isForced: true });
     }
 
     function submitText() {
         const { isBuffered, errorCode } = store.getState();
+        if (isAwaitingEnter()) return;
+        field.isSubmitted = !isTooLong();
         if (errorCode !== null) return feedback.playHaptic('error');
-        if (field.isSubmitted) showField(createTextField());
-        field.isSubmitted = true;
         analytics.track('text_submitted', { mode: isBuffered ? 'buffered' : 'live' });
         sendField(field);
     }
@@ -115,11 +120,6 @@ export function createTextSync({ commandQueue, connection, feedback, analytics }
         synchronizeField({ isForced: true });
     }
 
-    function cancelSend() {
-        const [firstField] = queuedFields;
-        if (firstField) stopFields(firstField);
-    }
-
     /** Empties the phone's field. Text that is already queued is still delivered. */
     function resetField() {
         sessionFields.clear();
@@ -127,7 +127,7 @@ export function createTextSync({ commandQueue, connection, feedback, analytics }
     }
 
     connection.onDeviceChange(() => {
-        cancelSend();
+        stopSending();
         resetField();
     });
     resetField();
@@ -139,7 +139,7 @@ export function createTextSync({ commandQueue, connection, feedback, analytics }
         submitText,
         setBuffered,
         retypeText,
-        cancelSend,
+        stopSending,
         resetField,
         /** Types `text` on the device without involving the Keyboard screen's field. */
         typeText: (text) => sendField(createTextField(text)),

@@ -44,6 +44,7 @@ export function createConnection({ prober, startSearch, scanner, devices, settin
 
     function connectDevice(fields, { isUserChoice = true } = {}) {
         scanner.stopScan();
+        if (!devices.getDevice(fields.id)) deniedIds.delete(fields.id);
         devices.rememberDevice(fields);
         shouldBecomeDefault = isUserChoice;
         setState({ status: 'connecting', deviceId: fields.id, lastError: null, commandGate: 'waiting' });
@@ -54,7 +55,7 @@ export function createConnection({ prober, startSearch, scanner, devices, settin
     function verifyAddress() {
         abortTasks();
         if (!environment.isForeground()) return setState({ commandGate: 'closed' });
-        if (!environment.hasWifi()) return markUnreachable('noWifi');
+        if (!environment.hasWifi()) return markUnverified('noWifi');
         if (getState().status !== 'unreachable') setState({ commandGate: 'waiting' });
         searchDevice();
     }
@@ -68,19 +69,24 @@ export function createConnection({ prober, startSearch, scanner, devices, settin
         });
     }
 
-    function markUnreachable(lastError) {
+    /** `lastError` 'denied' means that even GET / was refused, so the serial number at the address is unknown. */
+    function markUnverified(lastError) {
         probeTask.abort();
         prober.invalidateAddress(getState().deviceId);
         if (!searchTask.isRunning() && environment.canUseNetwork()) searchDevice();
-        setState({ status: 'unreachable', lastError, commandGate: 'closed' });
+        setState({ status: lastError === 'denied' ? 'denied' : 'unreachable', lastError, commandGate: 'closed' });
     }
 
-    function markReachable(commandGate) {
+    function markVerified() {
         const isDenied = deniedIds.has(getState().deviceId);
         searchTask.abort();
         failureCount = 0;
         scheduleProbe();
-        setState({ status: isDenied ? 'denied' : 'connected', lastError: isDenied ? 'denied' : null, commandGate });
+        setState({
+            status: isDenied ? 'denied' : 'connected',
+            lastError: isDenied ? 'denied' : null,
+            commandGate: 'open',
+        });
     }
 
     function scheduleProbe() {
@@ -94,46 +100,36 @@ export function createConnection({ prober, startSearch, scanner, devices, settin
         if (error && !signal.aborted) handleProbeError(error);
     }
 
-    function setProbeDenied(isDenied) {
-        isProbeDenied = isDenied;
-        if (isDenied) deniedIds.add(getState().deviceId);
-    }
-
     function handleProbeResult({ fields, isDenied }) {
         if (!isActive() || !environment.canUseNetwork()) return;
         if (fields.id === getState().deviceId) {
             if (shouldBecomeDefault) settings.setDefaultDevice(fields.id, { isExplicit: false });
             shouldBecomeDefault = false;
-            setProbeDenied(isDenied);
-            markReachable('open');
+            isProbeDenied = isDenied;
+            if (isDenied) deniedIds.add(fields.id);
+            markVerified();
         } else if (isSameAddress(fields, getDevice())) {
-            markUnreachable('unreachable');
+            markUnverified('unreachable');
         }
     }
 
     function handleProbeError(error) {
-        if (error instanceof DeniedError) {
-            // GET / was refused too, so the serial number is unverified and nothing may be sent.
-            setProbeDenied(true);
-            markReachable('closed');
-        } else if (getState().commandGate !== 'open' || ++failureCount >= MAX_CONSECUTIVE_FAILURE_COUNT) {
-            markUnreachable(error.code);
-        } else {
-            scheduleProbe();
-        }
+        const isConclusive = error instanceof DeniedError || getState().commandGate !== 'open';
+        if (isConclusive || ++failureCount >= MAX_CONSECUTIVE_FAILURE_COUNT) markUnverified(error.code);
+        else scheduleProbe();
     }
 
     function handleCommandAccepted(deviceId, { isKey }) {
         if (deviceId !== getState().deviceId || !isMonitored()) return;
         failureCount = 0;
-        if (isKey && !isProbeDenied && deniedIds.delete(deviceId)) markReachable('open');
+        if (isKey && !isProbeDenied && deniedIds.delete(deviceId)) markVerified();
     }
 
     function handleCommandError(deviceId, error) {
         if (deviceId !== getState().deviceId || !isMonitored()) return;
         if (error instanceof DeniedError && !deniedIds.has(deviceId)) {
             deniedIds.add(deviceId);
-            markReachable('open');
+            markVerified();
         } else if (error instanceof UnreachableError) {
             // The command is the first failure and the probe, if it fails too, the second.
             failureCount = MAX_CONSECUTIVE_FAILURE_COUNT - 1;
@@ -146,7 +142,12 @@ export function createConnection({ prober, startSearch, scanner, devices, settin
     }
 
     prober.onResult(handleProbeResult);
-    environment.onChange(() => isActive() && verifyAddress());
+    environment.onChange(() => {
+        if (getState().status === 'unreachable' && environment.canUseNetwork()) {
+            setState({ status: 'connecting', lastError: null });
+        }
+        if (isActive()) verifyAddress();
+    });
     scanner.store.subscribe(() => isActive() || setState({ status: getInactiveStatus() }));
     store.subscribe(({ status }, previous) => {
         if (status !== previous.status && isActive()) analytics.track('connection_changed', { status });
@@ -158,7 +159,7 @@ export function createConnection({ prober, startSearch, scanner, devices, settin
         selectDevice,
         connectDevice,
         verifyAddress,
-        markUnreachable,
+        markUnverified,
         isActive,
         reconnectDevice: () => connectDevice(getDevice(), { isUserChoice: shouldBecomeDefault }),
         requestProbe: () => getState().commandGate === 'open' && probeDevice(),

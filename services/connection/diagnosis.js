@@ -23,7 +23,9 @@ export function createDiagnosis({ environment, prober, startSearch, devices, con
 
     function explainMissingResponse(device) {
         const network = environment.getNetwork();
-        if (connection.store.getState().status === 'denied') return { passedCount: 3, errorCode: 'denied' };
+        const { status, commandGate } = connection.store.getState();
+        // The device answers, but refuses even to identify itself.
+        if (status === 'denied' && commandGate === 'closed') return { passedCount: 3, errorCode: 'denied' };
         if (!network?.ipAddress) return { passedCount: 1, errorCode: 'noAddress' };
         if (!device) return { passedCount: 2, errorCode: 'noDevices' };
         return { passedCount: 2, errorCode: isInSubnet(device.ip, network) ? 'unreachable' : 'otherNetwork' };

@@ -2,7 +2,10 @@ import { createStore } from 'zustand/vanilla';
 import { OFFLINE_DISPLAY_DELAY_MS } from '../../constants/timeouts.js';
 import { createDeadline } from '../../utils/timers.js';
 
-/** `phase` moves from 'loading' to 'manual', or through 'connecting' to 'connected', 'denied' or 'offline'. */
+/**
+ * `phase` moves from 'loading' to 'manual', or through 'connecting' to 'connected', 'denied' or 'offline'. It is
+ * 'finished' once the screens have acted on that outcome.
+ */
 export function createLaunchFlow({ environment, settings, devices, recentSearches, connection, analytics }) {
     const store = createStore(() => ({ phase: 'loading' }));
 
@@ -16,8 +19,7 @@ export function createLaunchFlow({ environment, settings, devices, recentSearche
         deadline.signal.addEventListener('abort', () => {
             const state = connection.store.getState();
             unsubscribe();
-            if (state.status === 'connecting' && state.deviceId === device.id)
-                connection.markUnreachable('unreachable');
+            if (state.status === 'connecting' && state.deviceId === device.id) connection.markUnverified('unreachable');
             store.setState({ phase: hasAnswered(state) ? state.status : 'offline' });
         });
         connection.connectDevice(device, { isUserChoice: false });
@@ -34,5 +36,5 @@ export function createLaunchFlow({ environment, settings, devices, recentSearche
         store.setState({ phase: 'manual' });
     }
 
-    return { store, startApp };
+    return { store, startApp, finishLaunch: () => store.setState({ phase: 'finished' }) };
 }

@@ -28,13 +28,14 @@ export function createScanner({ startSearch, prober, devices, environment, analy
     const getUnansweredDevices = () => devices.getDevices().filter(({ id }) => !answeredIds.has(id));
 
     function stopScan() {
+        if (!scanTask.isRunning()) return;
         scanTask.abort();
-        store.setState({ isScanning: false });
+        store.setState({ isScanning: false, hasScanned: true });
     }
 
     function finishScan() {
         const foundDevices = store.getState().foundDevices.filter(({ id }) => answeredIds.has(id));
-        store.setState({ foundDevices, hasScanned: true });
+        store.setState({ foundDevices });
         stopScan();
         analytics.track('scan_finished', { hasResults: foundDevices.length > 0 });
     }
@@ -70,7 +71,7 @@ export function createScanner({ startSearch, prober, devices, environment, analy
     });
 
     environment.onChange(() => {
-        if (!environment.hasWifi()) store.setState({ foundDevices: [], hasScanned: false });
+        if (!environment.hasWifi()) store.setState({ foundDevices: [] });
         if (requesterCount > 0) startScan();
         else stopScan();
     });

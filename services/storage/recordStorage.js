@@ -1,3 +1,5 @@
+import { AppError } from '../../utils/errors.js';
+
 const FORMAT_VERSION = 1;
 const KEY_PREFIX = 'sofazap:';
 
@@ -11,8 +13,8 @@ export function createRecordStorage({ keyValueStorage, onError }) {
     let lastOperation = Promise.resolve();
 
     function enqueueOperation(errorCode, runOperation) {
-        lastOperation = lastOperation.then(runOperation).catch(() => {
-            onError(errorCode);
+        lastOperation = lastOperation.then(runOperation).catch((error) => {
+            onError(error instanceof AppError ? error.code : errorCode);
             return null;
         });
         return lastOperation;
@@ -22,13 +24,13 @@ export function createRecordStorage({ keyValueStorage, onError }) {
         return (await keyValueStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX + namePrefix));
     }
 
-    /** Resolves to `parseData(data)`, or to null if the record is absent or unreadable. */
+    /** Resolves to `parseData(data)`, to undefined if the record is absent, or to null if it is unreadable. */
     function readRecord(name, parseData) {
         const key = KEY_PREFIX + name;
         return enqueueOperation('storageRead', async () => {
             const text = await keyValueStorage.getItem(key);
             writableKeys.add(key);
-            if (text === null) return null;
+            if (text === null) return undefined;
             const { version, data } = JSON.parse(text);
             // A corrupt record may be replaced; one from a later release must survive a downgrade.
             if (version > FORMAT_VERSION) writableKeys.delete(key);
@@ -48,7 +50,7 @@ export function createRecordStorage({ keyValueStorage, onError }) {
         const key = KEY_PREFIX + name;
         return enqueueOperation('storageWrite', async () => {
             if (!writableKeys.has(key) && (await keyValueStorage.getItem(key)) !== null) {
-                throw new Error('Refusing to overwrite a record that was not read');
+                throw new AppError('storageRead', 'Refusing to overwrite a record that was not read');
             }
             writableKeys.add(key);
             await keyValueStorage.setItem(key, JSON.stringify({ version: FORMAT_VERSION, data }));

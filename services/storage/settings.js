@@ -7,7 +7,9 @@ export function createSettings({ recordStorage }) {
     const store = createStore(() => SETTINGS_DEFAULTS);
 
     async function loadSettings() {
-        store.setState((await recordStorage.readRecord(RECORD_NAME, parseStoredSettings)) ?? SETTINGS_DEFAULTS);
+        const storedSettings = await recordStorage.readRecord(RECORD_NAME, parseStoredSettings);
+        // An unreadable record may hold an opt-out.
+        store.setState(storedSettings ?? { analytics: storedSettings === undefined });
     }
 
     function updateSettings(changes) {

@@ -2,10 +2,11 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { test as baseTest, expect } from '@playwright/test';
 import { STICK_PROFILE, TV_PROFILE } from '../../dev/fakeDevice/profiles.js';
+import { waitForState } from '../../utils/stores.js';
 import { createAppDriver } from '../browser/support/appDriver.js';
 import { expectCommands, expectDeviceState } from '../browser/support/fixtures.js';
 import { startNamespaceNetwork } from './support/namespaceNetwork.js';
-import { scanAndConnect, scanForDevice, waitForState } from './support/serviceDriver.js';
+import { scanAndConnect, scanForDevice } from './support/serviceDriver.js';
 
 const test = baseTest.extend({
     profiles: [[TV_PROFILE, STICK_PROFILE], { option: true }],

@@ -103,6 +103,24 @@ describe('denied', () => {
         expect([app.getStatus(), app.tv.getState().text, app.toastLog.length]).toEqual(['connected', '', 1]);
     });
 
+    test('a refused app list gives denied once, also if keys are accepted', async () => {
+        const app = await startConnectedApp();
+        app.tv.setInterceptor(({ path }) => path === '/query/apps' && { response: { status: 403 } });
+        for (let refreshIndex = 0; refreshIndex < 3; refreshIndex++) {
+            await app.catalog.apps.refreshEntries();
+            await advanceTime(2000);
+        }
+        expect(app.statusLog).toEqual(['connecting', 'connected', 'denied', 'connected']);
+    });
+
+    test('Forget ends a denial', async () => {
+        const app = await startWithTv({ accessMode: 'limited' });
+        await app.dataRemoval.forgetDevice(TV_ID);
+        app.tv.setState({ accessMode: 'enabled' });
+        await app.connectTo(app.tv);
+        expect(app.statusLog.slice(2)).toEqual(['idle', 'connecting', 'connected']);
+    });
+
     test('two unanswered probes turn denied into unreachable', async () => {
         const app = await startWithTv({ accessMode: 'limited' });
         app.tv.setState({ fault: 'refuse' });
@@ -142,6 +160,15 @@ describe('reconnection', () => {
         await advanceTime(25000);
         expect(app.statusLog).toEqual(['connecting', 'connected', 'unreachable', 'connected']);
         expect(app.connection.getDevice().ip).toBe('192.168.1.200');
+    });
+
+    test('a host that answers 401 at the old address does not block the search', async () => {
+        const app = await startConnectedApp();
+        app.tv.setState({ ip: '192.168.1.77' });
+        app.stick.setState({ ip: TV_PROFILE.ip, isSsdpBlocked: true });
+        app.stick.setInterceptor(() => ({ response: { status: 401 } }));
+        await advanceTime(16000);
+        expect([app.getStatus(), app.connection.getDevice().ip]).toEqual(['connected', '192.168.1.77']);
     });
 
     test('attempts stay within 5 s of each other, and sweeps back off to 60 s', async () => {
@@ -227,6 +254,12 @@ describe('diagnosis', () => {
         app.tv.setState(deviceState);
         app.network.setState(networkState);
         expect(await getDiagnosis(app)).toEqual(expected);
+    });
+
+    test('a denied device that was just unplugged fails the response check', async () => {
+        const app = await startWithTv({ accessMode: 'limited' });
+        app.tv.setState({ fault: 'unplug' });
+        expect(await getDiagnosis(app)).toEqual([2, 'unreachable']);
     });
 
     test('without a selected device, any device on the network is tested', async () => {

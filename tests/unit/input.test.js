@@ -2,6 +2,8 @@ import { createTouchpadRecognizer } from '../../features/remote/utils/touchpadRe
 import { parseAddressInput } from '../../utils/ipv4.js';
 import { createNameFilter } from '../../utils/nameFilter.js';
 
+const createTouch = (identifier, pageX, pageY) => ({ identifier, pageX, pageY });
+
 describe('parseAddressInput', () => {
     test.each([
         ' 192.168.1.20\n',
@@ -69,11 +71,20 @@ test.each([
 ])('a touch through %s sends %j', (points, expectedKeys) => {
     const keys = [];
     const recognizer = createTouchpadRecognizer((key) => keys.push(key));
-    const positions = points
-        .split(' ')
-        .map((point) => ({ x: Number(point.split(',')[0]), y: Number(point.split(',')[1]) }));
-    recognizer.beginTouch({ x: 0, y: 0, pointerCount: 1 });
-    positions.slice(0, -1).forEach(recognizer.moveTouch);
-    recognizer.endTouch(positions.at(-1));
+    const events = points.split(' ').map((point) => [createTouch(0, ...point.split(',').map(Number))]);
+    recognizer.beginTouch([createTouch(0, 0, 0)]);
+    events.slice(0, -1).forEach(recognizer.moveTouch);
+    recognizer.endTouch([createTouch(1, 300, 300), ...events.at(-1)]);
+    expect(keys).toEqual(expectedKeys);
+});
+
+test.each([
+    [3, ['Back']],
+    [200, []],
+])('two fingers that travel %i pt send %j', (distance, expectedKeys) => {
+    const keys = [];
+    const recognizer = createTouchpadRecognizer((key) => keys.push(key));
+    recognizer.beginTouch([createTouch(0, 0, 0), createTouch(1, 60, 0)]);
+    recognizer.endTouch([createTouch(1, 60, distance)]);
     expect(keys).toEqual(expectedKeys);
 });

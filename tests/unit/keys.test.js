@@ -96,6 +96,15 @@ describe('queue', () => {
         expect(app.tv.getCommandLog()).toEqual(['/keypress/Home']);
     });
 
+    test('when Wi-Fi returns, keys wait for the probe', async () => {
+        app.tv.setState({ latencyMs: 300 });
+        app.network.setState({ isWifi: false });
+        app.network.setState({ isWifi: true });
+        await app.pressKeys('Power');
+        await advanceTime(1000);
+        expect(app.tv.getCommandLog()).toEqual(['/keypress/PowerOff']);
+    });
+
     test('pending keys never reach the next device', async () => {
         app.tv.setState({ latencyMs: 500 });
         await app.pressKeys('Up', 'Down', 'Down');
@@ -150,6 +159,25 @@ describe('holds', () => {
         await advanceTime(90000);
         app.tv.setState({ fault: 'none' });
         await advanceTime(40000);
+        expect(app.tv.getCommandLog()).toEqual(['/keydown/Right', '/keyup/Right']);
+    });
+
+    test('a denied keydown needs no keyup and starts no search', async () => {
+        app.tv.setState({ accessMode: 'limited' });
+        await holdKey('Right');
+        app.keyInput.endPress('Right');
+        await advanceTime(20000);
+        expect([app.tv.getCommandLog(), app.traffic.datagrams]).toEqual([['/keydown/Right'], []]);
+    });
+
+    test('a repeated keyup that times out discards the keys behind it', async () => {
+        const faults = ['refuse', 'unplug'];
+        await holdKey('Right');
+        app.tv.setInterceptor(({ path }) => path === '/keyup/Right' && { fault: faults.shift() });
+        app.keyInput.endPress('Right');
+        await advanceTime(100);
+        await app.pressKeys('Down', 'Select');
+        await advanceTime(20000);
         expect(app.tv.getCommandLog()).toEqual(['/keydown/Right', '/keyup/Right']);
     });
 

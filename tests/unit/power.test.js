@@ -36,6 +36,14 @@ test('a stick, and a TV without power-mode, get Power', async () => {
     expect([app.tv.getCommandLog(), app.stick.getCommandLog()]).toEqual([['/keypress/Power'], ['/keypress/Power']]);
 });
 
+test('a stick that stops answering is reported as possibly off', async () => {
+    const app = await startConnectedApp();
+    await app.connectTo(app.stick);
+    app.stick.setState({ fault: 'refuse' });
+    await app.pressKeys('Power');
+    expect(app.toastLog).toEqual([ERROR_MESSAGES.fullyOff]);
+});
+
 test('a PowerOff whose response is lost does not wake the TV again', async () => {
     const app = await startConnectedApp();
     app.tv.setInterceptor(({ method }) => method === 'POST' && { fault: 'drop' });

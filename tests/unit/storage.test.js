@@ -50,7 +50,8 @@ test.each(['getItem', 'getAllKeys'])('a failed %s never leads to an overwrite', 
     const app = await startTestApp({ keyValueStorage });
     keyValueStorage[operationName] = operation;
     await app.connectTo(app.tv);
-    expect(app.toastLog).toEqual([ERROR_MESSAGES.storageRead, ERROR_MESSAGES.storageWrite]);
+    expect(app.toastLog).toEqual([ERROR_MESSAGES.storageRead]);
+    expect(app.adapters.analytics.events).toEqual([]);
     expect([app.getStatus(), keyValueStorage.items]).toEqual(['connected', createStoredData().items]);
 });
 

@@ -71,13 +71,53 @@ test.each([0, 100])('a password typed after Return starts in an empty field (lat
     expect([getFieldState().text, getSentKeys().includes('Backspace')]).toEqual(['pass', false]);
 });
 
-test('a password is not typed into the field of an email address that failed', async () => {
-    app.tv.setInterceptor(({ path }) => path.endsWith('Enter') && { latencyMs: 100, response: { status: 503 } });
+test.each([
+    ['Enter', { latencyMs: 1000, response: { status: 503 } }],
+    ['Lit_b', { fault: 'unplug' }],
+    ['Lit_b', { fault: 'refuse' }],
+])('a password is not typed into the email field after %s fails with %j', async (key, interception) => {
+    app.tv.setInterceptor(({ path }) => path.endsWith(key) && interception);
     await enterText('a@b');
     app.textSync.submitText();
-    await enterText('a@bsecret');
-    await advanceTime(1000);
+    for (const character of 'secret') {
+        await enterText(getFieldState().text + character);
+        await advanceTime(800);
+    }
+    app.tv.setInterceptor(null);
+    app.textSync.retypeText();
+    await advanceTime();
     expect([app.tv.getState().text, getFieldState().text]).toEqual(['a@b', 'a@b']);
+});
+
+test.each([
+    ['me@exmple.com', ''],
+    ['me@exXample.com', 'X'],
+    ['metro', 'metro'],
+])('during a send, a second submit is ignored and the edit %j types %j', async (editedText, expectedText) => {
+    app.tv.setState({ latencyMs: 100 });
+    await enterText('me@example.com');
+    [1, 2].forEach(app.textSync.submitText);
+    await enterText(editedText);
+    await advanceTime(3000);
+    expect(app.tv.getState()).toMatchObject({ submittedTexts: ['me@example.com'], text: expectedText });
+});
+
+test('a failed Backspace in an empty field does not block the next one', async () => {
+    app.tv.setInterceptor(() => app.tv.getCommandLog().length === 0 && { fault: 'drop' });
+    for (let pressIndex = 0; pressIndex < 2; pressIndex++) {
+        app.textSync.deleteCharacter();
+        await advanceTime();
+    }
+    expect([getSentKeys(), app.toastLog]).toEqual([['Backspace', 'Backspace'], [ERROR_MESSAGES.notSent]]);
+});
+
+test('a send continues after an iOS system prompt closes', async () => {
+    app.tv.setState({ latencyMs: 100 });
+    await enterText('correct-horse');
+    await advanceTime(250);
+    await app.setForeground(true);
+    await advanceTime(2000);
+    expect(app.tv.getState().text).toBe('correct-horse');
 });
 
 test('257 characters stay in the field and are not sent until shortened', async () => {
@@ -96,7 +136,7 @@ test('lone surrogates and control characters are skipped', async () => {
 });
 
 test.each([
-    ['Cancel', () => app.textSync.cancelSend()],
+    ['Cancel', () => app.textSync.stopSending()],
     ['backgrounding', () => app.setForeground(false).then(() => app.setForeground(true))],
 ])('%s stops a long send without Enter, and nothing resumes', async (_, interruptSend) => {
     app.tv.setState({ latencyMs: 100 });

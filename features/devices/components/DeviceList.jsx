@@ -19,10 +19,10 @@ export default function DeviceList({ onSelect, onTurnOn }) {
     const networkErrorCode = useNetworkErrorCode();
     const newDevices = foundDevices.filter((found) => !devices.some(({ id }) => id === found.id));
 
-    if (devices.length + newDevices.length === 0) {
-        if (networkErrorCode === 'noWifi') return <EmptyState icon={WifiOff} message={DEVICES_TEXT.wifiNeeded} />;
-        if (hasScanned) return <EmptyState icon={SearchX} message={getErrorMessage('noDevices')} />;
-        return <EmptyState icon={Radar} message={DEVICES_TEXT.searching} />;
+    function getEmptyState() {
+        if (networkErrorCode === 'noWifi') return { icon: WifiOff, message: DEVICES_TEXT.wifiNeeded };
+        if (hasScanned) return { icon: SearchX, message: getErrorMessage('noDevices') };
+        return { icon: Radar, message: DEVICES_TEXT.searching };
     }
 
     return (
@@ -37,6 +37,7 @@ export default function DeviceList({ onSelect, onTurnOn }) {
             {newDevices.map((device) => (
                 <FoundDeviceRow key={device.id} device={device} onPress={() => onSelect(device)} />
             ))}
+            {foundDevices.length === 0 && <EmptyState {...getEmptyState()} />}
         </>
     );
 }

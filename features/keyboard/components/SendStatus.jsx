@@ -17,7 +17,7 @@ export default function SendStatus({ onRetype }) {
                 <Banner
                     tone="info"
                     message={KEYBOARD_TEXT.sending}
-                    action={{ label: COMMON_TEXT.cancel, onPress: textSync.cancelSend }}
+                    action={{ label: COMMON_TEXT.cancel, onPress: textSync.stopSending }}
                 >
                     <AppText variant="control" color="secondaryText" aria-live="off">
                         {Math.round(progress * 100)}%

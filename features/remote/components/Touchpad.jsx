@@ -13,12 +13,6 @@ const ACCESSIBILITY_ACTIONS = ['Up', 'Down', 'Left', 'Right', 'Select'].map((nam
     label: KEY_LABELS[name],
 }));
 
-const readTouch = ({ nativeEvent }) => ({
-    x: nativeEvent.pageX,
-    y: nativeEvent.pageY,
-    pointerCount: nativeEvent.touches.length,
-});
-
 /** Uses responder events: a gesture-handler pan omits the movement that leaves the view, which loses a key. */
 export default function Touchpad({ minHeight }) {
     const { pressKey } = useServices().keyInput;
@@ -35,9 +29,9 @@ export default function Touchpad({ minHeight }) {
             // Returning true stops an enclosing scroll view from taking the touch on Android.
             onResponderGrant={() => true}
             onResponderTerminationRequest={() => false}
-            onResponderStart={(event) => recognizer.beginTouch(readTouch(event))}
-            onResponderMove={(event) => recognizer.moveTouch(readTouch(event))}
-            onResponderRelease={(event) => recognizer.endTouch(readTouch(event))}
+            onResponderStart={({ nativeEvent }) => recognizer.beginTouch(nativeEvent.changedTouches)}
+            onResponderMove={({ nativeEvent }) => recognizer.moveTouch(nativeEvent.changedTouches)}
+            onResponderRelease={({ nativeEvent }) => recognizer.endTouch(nativeEvent.changedTouches)}
             onResponderTerminate={recognizer.cancelTouch}
             style={[styles.surface, { minHeight }]}
         >

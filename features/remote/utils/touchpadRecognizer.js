@@ -6,29 +6,44 @@ const MAX_TAP_DISTANCE = 12;
 const DISTANCE_TOLERANCE = 0.5;
 const DIRECTION_KEYS = { x: ['Left', 'Right'], y: ['Up', 'Down'] };
 
-/** Recognizes the touchpad's four gestures from `{ x, y, pointerCount }` events and calls `onKey(key)`. */
+/** Recognizes the touchpad's four gestures from each event's `changedTouches` and calls `onKey(key)`. */
 export function createTouchpadRecognizer(onKey) {
     // `kind` is 'tap' until the touch becomes a 'swipe' or is 'finished' by a long press.
     let gesture = null;
 
-    function beginTouch({ x, y, pointerCount }) {
-        gesture ??= { kind: 'tap', anchor: { x, y }, timer: setTimeout(handleLongPress, LONG_PRESS_DURATION_MS) };
-        gesture.isMultiTouch ||= pointerCount > 1;
+    const startPoints = new Map();
+
+    function beginTouch(touches) {
+        touches.forEach(({ identifier, pageX, pageY }) => startPoints.set(identifier, { x: pageX, y: pageY }));
+        gesture ??= {
+            kind: 'tap',
+            anchor: startPoints.get(touches[0].identifier),
+            timer: setTimeout(handleLongPress, LONG_PRESS_DURATION_MS),
+        };
     }
 
     function handleLongPress() {
         if (gesture.kind !== 'tap') return;
         gesture.kind = 'finished';
-        if (!gesture.isMultiTouch) onKey('Info');
+        if (startPoints.size === 1) onKey('Info');
     }
 
-    function moveTouch({ x, y }) {
-        if (!gesture || gesture.isMultiTouch || gesture.kind === 'finished') return;
+    function moveTouch(touches) {
+        for (const { identifier, pageX: x, pageY: y } of touches) {
+            // A finger that was already resting elsewhere on the screen has no start point.
+            const startPoint = startPoints.get(identifier);
+            if (!startPoint || gesture.kind === 'finished') continue;
+            if (Math.hypot(x - startPoint.x, y - startPoint.y) > MAX_TAP_DISTANCE) gesture.kind = 'swipe';
+            if (startPoints.size === 1) sendSwipeSteps(x, y);
+        }
+    }
+
+    function sendSwipeSteps(x, y) {
         const offset = { x: x - gesture.anchor.x, y: y - gesture.anchor.y };
         const axis = Math.abs(offset.x) >= Math.abs(offset.y) ? 'x' : 'y';
-        const distance = Math.abs(offset[axis]);
-        const stepCount = Math.floor((distance + DISTANCE_TOLERANCE) / SWIPE_STEP_DISTANCE);
-        if (distance > MAX_TAP_DISTANCE) gesture.kind = 'swipe';
+
+        const stepCount = Math.floor((Math.abs(offset[axis]) + DISTANCE_TOLERANCE) / SWIPE_STEP_DISTANCE);
+
         if (stepCount === 0) return;
         // Drift along the other axis is discarded, so a slanted swipe sends one direction only.
         gesture.anchor = {
@@ -40,14 +55,15 @@ export function createTouchpadRecognizer(onKey) {
             onKey(DIRECTION_KEYS[axis][offset[axis] > 0 ? 1 : 0]);
     }
 
-    function endTouch(position) {
-        moveTouch(position);
-        if (gesture?.kind === 'tap') onKey(gesture.isMultiTouch ? 'Back' : 'Select');
+    function endTouch(touches) {
+        moveTouch(touches);
+        if (gesture?.kind === 'tap') onKey(startPoints.size > 1 ? 'Back' : 'Select');
         cancelTouch();
     }
 
     function cancelTouch() {
         clearTimeout(gesture?.timer);
+        startPoints.clear();
         gesture = null;
     }
 

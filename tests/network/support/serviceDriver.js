@@ -1,14 +1,4 @@
-export function waitForState(store, isExpected) {
-    return new Promise((resolve) => {
-        const unsubscribe = store.subscribe(checkState);
-        function checkState() {
-            if (!isExpected(store.getState())) return;
-            unsubscribe();
-            resolve();
-        }
-        checkState();
-    });
-}
+import { waitForState } from '../../../utils/stores.js';
 
 export async function scanForDevice({ scanner }, { serialNumber }) {
     const findDevice = () => scanner.store.getState().foundDevices.find(({ id }) => id === serialNumber);
