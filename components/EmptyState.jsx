@@ -7,7 +7,7 @@ import Spinner from './Spinner.jsx';
 /** Without an `icon` it is a loading state. `children` are its buttons. */
 export default function EmptyState({ icon, message, children }) {
     return (
-        <View style={styles.container} aria-live="polite">
+        <View style={styles.container} aria-live="polite" collapsable={false}>
             {icon ? <IconCircle icon={icon} size={64} /> : <Spinner />}
             <AppText color="secondaryText" style={styles.message}>
                 {message}

@@ -59,7 +59,7 @@ export default function KeyButton({ deviceKey, style, children }) {
                 {...getActivationProps(() => keyInput.pressKey(deviceKey))}
             >
                 {children}
-                {isPressed && <View style={[StyleSheet.absoluteFill, styles.highlight]} />}
+                <View style={[StyleSheet.absoluteFill, styles.overlay, isPressed && styles.pressed]} />
             </View>
         </GestureDetector>
     );
@@ -74,5 +74,7 @@ const styles = StyleSheet.create({
         overflow: 'hidden',
         cursor: 'pointer',
     },
-    highlight: { backgroundColor: COLORS.pressedFill, pointerEvents: 'none' },
+    // Always mounted, so that a press changes a color and causes no layout.
+    overlay: { pointerEvents: 'none' },
+    pressed: { backgroundColor: COLORS.pressedFill },
 });

@@ -75,6 +75,7 @@ export default function RememberedDeviceRow({ device, extraActions = [], onPress
                     initialText={device.name}
                     submitLabel={DEVICES_TEXT.save}
                     autoCapitalize="words"
+                    keyboardType="default"
                     selectTextOnFocus
                     onSubmit={renameDevice}
                     onClose={() => setIsRenaming(false)}

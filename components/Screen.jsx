@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { COLORS, SIZES } from '../constants/theme.js';
 import { useLayout } from '../hooks/useLayout.js';
 import HeaderGlow from './HeaderGlow.jsx';
@@ -10,7 +10,14 @@ export default function Screen({ maxWidth = SIZES.contentWidth, children, ...pro
     return (
         <View style={[styles.screen, !isFocused && styles.unfocused]} {...props}>
             {!isTablet && <HeaderGlow />}
-            <View style={[styles.content, { maxWidth, paddingTop: topInset }]}>{children}</View>
+            {/* Scroll views adjust to the keyboard by themselves on iOS only. */}
+            <KeyboardAvoidingView
+                behavior="padding"
+                enabled={Platform.OS === 'android'}
+                style={[styles.content, { maxWidth, paddingTop: topInset }]}
+            >
+                {children}
+            </KeyboardAvoidingView>
         </View>
     );
 }

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { COMMON_TEXT } from '../constants/messages.js';
 import { CARD_STYLE, COLORS, RADII, SPACING } from '../constants/theme.js';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
@@ -26,6 +26,8 @@ export default function TextField({ label, icon, isClearable, errorCode, ...inpu
                     autoComplete="off"
                     autoCorrect={false}
                     spellCheck={false}
+                    // The default iOS keyboard turns quotes and dashes into typographic ones, which corrupts passwords.
+                    keyboardType={Platform.OS === 'ios' ? 'ascii-capable' : 'default'}
                     keyboardAppearance="dark"
                     placeholderTextColor={COLORS.secondaryText}
                     selectionColor={COLORS.accent}

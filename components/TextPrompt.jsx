@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { COMMON_TEXT } from '../constants/messages.js';
 import { COLORS, RADII, SIZES, SPACING } from '../constants/theme.js';
 import { useLayout } from '../hooks/useLayout.js';
@@ -8,6 +8,8 @@ import AppText from './AppText.jsx';
 import Button from './Button.jsx';
 import ButtonRow from './ButtonRow.jsx';
 import TextField from './TextField.jsx';
+
+const ANDROID_FOCUS_DELAY_MS = 100;
 
 /** A dialog with one field. If `onSubmit(text)` rejects with an AppError, the text stays and the cause is shown. */
 export default function TextPrompt({
@@ -21,8 +23,14 @@ export default function TextPrompt({
     ...fieldProps
 }) {
     const { topInset, gutter } = useLayout();
+    const inputRef = useRef(null);
     const [text, setText] = useState(initialText);
     const [{ isBusy, errorCode }, setSubmission] = useState({});
+
+    // Android shows no keyboard for a field that is focused before its dialog is.
+    function focusField() {
+        if (Platform.OS === 'android') setTimeout(() => inputRef.current?.focus(), ANDROID_FOCUS_DELAY_MS);
+    }
 
     async function submitText() {
         if (isBusy) return;
@@ -32,7 +40,7 @@ export default function TextPrompt({
     }
 
     return (
-        <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+        <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose} onShow={focusField}>
             <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
                 <ScrollView
                     keyboardShouldPersistTaps="handled"
@@ -47,7 +55,8 @@ export default function TextPrompt({
                             {fieldProps.label}
                         </AppText>
                         <TextField
-                            autoFocus
+                            ref={inputRef}
+                            autoFocus={Platform.OS !== 'android'}
                             value={text}
                             errorCode={errorCode}
                             blurOnSubmit={false}

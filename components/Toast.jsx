@@ -1,6 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { COLORS, MOTION, RADII, SIZES, SPACING } from '../constants/theme.js';
@@ -15,7 +15,10 @@ export default function Toast() {
     const { topInset, gutter } = useLayout();
     useAnnouncement(message);
     return (
-        <View style={[styles.region, { top: topInset, left: gutter, right: gutter }]} aria-live="assertive">
+        <View
+            style={[styles.region, { top: topInset, left: gutter, right: gutter }]}
+            aria-live={Platform.OS === 'web' ? 'assertive' : 'off'}
+        >
             {message && (
                 <Animated.View entering={FadeIn.duration(MOTION.fadeDurationMs)} style={styles.toast} role="alert">
                     {tone === 'error' ? (

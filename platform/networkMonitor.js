@@ -1,4 +1,5 @@
-import { addEventListener, configure } from '@react-native-community/netinfo';
+import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
+import { lifecycleMonitor } from './lifecycleMonitor.js';
 
 const getKnownAddress = (address) => (address && address !== '0.0.0.0' && !address.includes(':') ? address : null);
 
@@ -6,7 +7,9 @@ export const networkMonitor = {
     subscribe(listener) {
         // By default netinfo polls a host on the internet, which this app never contacts.
         configure({ reachabilityShouldRun: () => false });
-        return addEventListener(({ type, details }) => {
+        // iOS sends no event for a switch between two Wi-Fi networks in the background.
+        lifecycleMonitor.subscribe(({ isForeground }) => isForeground && refresh());
+        addEventListener(({ type, details }) => {
             if (type === 'unknown') return;
             listener({
                 isWifi: type === 'wifi' || type === 'ethernet',

@@ -1,4 +1,4 @@
-import { addEventListener, configure } from '@react-native-community/netinfo';
+import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
 import { File } from 'expo-file-system';
 import { impactAsync, notificationAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
@@ -62,6 +62,12 @@ test.each([
     expect(configure.mock.invocationCallOrder[0]).toBeLessThan(addEventListener.mock.invocationCallOrder[0]);
 });
 
+test('networkMonitor reads the address again on foregrounding', () => {
+    networkMonitor.subscribe(() => {});
+    ['background', 'active'].forEach(AppState.addEventListener.mock.lastCall[1]);
+    expect(refresh).toHaveBeenCalledTimes(1);
+});
+
 test('lifecycleMonitor ignores the inactive state', () => {
     const reports = [];
     lifecycleMonitor.subscribe(({ isForeground }) => reports.push(isForeground));
@@ -96,13 +102,13 @@ test('keepAwake acquires and releases one tag', async () => {
     expect([activateKeepAwakeAsync.mock.calls, deactivateKeepAwake.mock.calls]).toEqual([[['remote']], [['remote']]]);
 });
 
-test('only phones are locked to portrait', async () => {
+test('only phones are locked to portrait', () => {
     for (const size of [
         { width: 1133, height: 744 },
         { width: 390, height: 844 },
     ]) {
         jest.spyOn(Dimensions, 'get').mockReturnValueOnce(size);
-        await restrictOrientation();
+        restrictOrientation();
     }
     expect(lockAsync.mock.calls).toEqual([[OrientationLock.PORTRAIT_UP]]);
 });

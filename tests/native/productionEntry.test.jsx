@@ -42,9 +42,7 @@ test('index.js renders every screen and controls a device through the native ada
     fireEvent.press(await findControl(/^Living Room TV, 55S450/));
     activateWithScreenReader(await findControl('Right'));
     await waitFor(() => expect(tv.getCommandLog()).toEqual(['/keypress/Right']), WAIT_OPTIONS);
-    expect(AccessibilityInfo.announceForAccessibility.mock.calls.flat().includes('Connected')).toBe(
-        Platform.OS === 'ios',
-    );
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Connected');
     expect(await AsyncStorage.getAllKeys()).toEqual(['sofazap:device:X00TV0000001', 'sofazap:settings']);
 
     fireEvent.press(await findControl('Input'));

@@ -28,6 +28,9 @@ export default function KeyboardScreen() {
     );
     const [isHidden, setIsHidden] = useState(false);
     const inputRef = useRef(null);
+    // This type stops Android keyboards from composing and learning words. secureTextEntry overwrites the same native
+    // flags, so one field never gets both props.
+    const isVisiblePassword = Platform.OS === 'android' && !isHidden;
     useEffect(() => textSync.resetField, [textSync]);
 
     function runAction(action, value) {
@@ -44,15 +47,14 @@ export default function KeyboardScreen() {
             </ScreenHeader>
             <ScreenBody keyboardShouldPersistTaps="always">
                 <TextField
+                    key={isVisiblePassword}
                     ref={inputRef}
                     autoFocus
                     label={KEYBOARD_TEXT.field}
                     placeholder={KEYBOARD_TEXT.placeholder}
                     value={text}
                     errorCode={errorCode === 'textTooLong' ? errorCode : null}
-                    secureTextEntry={isHidden}
-                    // This type stops Android keyboards from composing words and from learning passwords.
-                    keyboardType={Platform.OS === 'android' && !isHidden ? 'visible-password' : 'default'}
+                    {...(isVisiblePassword ? { keyboardType: 'visible-password' } : { secureTextEntry: isHidden })}
                     smartInsertDelete={false}
                     enterKeyHint="send"
                     blurOnSubmit={false}

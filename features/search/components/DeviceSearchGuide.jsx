@@ -18,7 +18,7 @@ export default function DeviceSearchGuide({ device, onType, onLayout }) {
     const mayIgnoreSearch = !(parseInt(device.softwareVersion, 10) < SEARCH_WITHDRAWN_OS_VERSION);
     if (useConnectionNotice()) return null;
     return (
-        <View style={styles.card} aria-live="polite" onLayout={onLayout}>
+        <View style={styles.card} aria-live="polite" collapsable={false} onLayout={onLayout}>
             <AppText variant="strong">{mayIgnoreSearch ? SEARCH_TEXT.fallbackTitle : SEARCH_TEXT.checkTv}</AppText>
             {mayIgnoreSearch && <AppText color="secondaryText">{SEARCH_TEXT.fallbackBody}</AppText>}
             <View style={styles.keys}>
