@@ -57,6 +57,7 @@ export const CONNECTION_TEXT = {
     connecting: 'Connecting…',
     notConnected: 'Not connected',
     reconnecting: 'Reconnecting… Check that the device is on.',
+    reconnectingTv: 'Reconnecting… If the TV is off, press Power.',
     idle: 'Ready to connect.',
 };
 

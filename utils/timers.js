@@ -9,10 +9,10 @@ export function waitForDelay(delayMs, signal) {
     return new Promise((resolve) => startTimer(resolve, delayMs, signal));
 }
 
-/** Returns a signal that aborts after `timeoutMs`, with `parentSignal`, or on `abort()`, which also frees the timer. */
+/** Returns a signal that aborts after `timeoutMs`, with `parentSignal`, or on `abort()`, unless `clear()` came first. */
 export function createDeadline(timeoutMs, parentSignal) {
     const controller = new AbortController();
-    return { signal: controller.signal, abort: startTimer(() => controller.abort(), timeoutMs, parentSignal) };
+    return { signal: controller.signal, ...startTimer(() => controller.abort(), timeoutMs, parentSignal) };
 }
 
 /** Holds at most one running task: `restart` aborts the previous task's signal and returns a new one. */
@@ -36,12 +36,15 @@ export function getBackoffInterval(intervalsMs, attemptIndex) {
 
 function startTimer(onFinish, delayMs, signal) {
     const timer = setTimeout(finishTimer, delayMs);
-    function finishTimer() {
+    function clearTimer() {
         clearTimeout(timer);
         signal?.removeEventListener('abort', finishTimer);
+    }
+    function finishTimer() {
+        clearTimer();
         onFinish();
     }
     if (signal?.aborted) finishTimer();
     else signal?.addEventListener('abort', finishTimer);
-    return finishTimer;
+    return { abort: finishTimer, clear: clearTimer };
 }

@@ -35,7 +35,7 @@ export function createProber({ deviceApi, devices, environment }) {
             const fields = await deviceApi.getDeviceDescription(address, { signal: deadline.signal });
             return { fields, isDenied: true, isPartial: true };
         } finally {
-            deadline.abort();
+            deadline.clear();
         }
     }
 

@@ -38,7 +38,7 @@ export function createDeviceApi(httpAdapter) {
             const reason = isTimeout ? `aborted or timed out after ${timeoutMs} ms` : error.code;
             throw new UnreachableError(`No response: ${reason}`, { isTimeout });
         } finally {
-            deadline.abort();
+            deadline.clear();
         }
         checkResponse(response);
         return response;

@@ -30,12 +30,7 @@ export default function RemoteScreen() {
         <Screen maxWidth={SIZES.remoteWidth} onTouchStart={wakeLock.resetIdleTimer}>
             <ScreenBody isTab gap={SPACING.small} alwaysBounceVertical={false}>
                 <RemoteHeader device={device} keySize={metrics.keySize} />
-                <RemoteToolbar
-                    metrics={metrics}
-                    recentAppIds={device.recentAppIds}
-                    mode={mode}
-                    onModeChange={setMode}
-                />
+                <RemoteToolbar metrics={metrics} device={device} mode={mode} onModeChange={setMode} />
                 <RemoteKeys
                     metrics={metrics}
                     isTouchpad={mode === 'touchpad'}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import ConnectionBanner from '../../../components/ConnectionBanner.jsx';
 import SegmentedControl from '../../../components/SegmentedControl.jsx';
-import { REMOTE_TEXT } from '../../../constants/messages.js';
+import { CONNECTION_TEXT, REMOTE_TEXT } from '../../../constants/messages.js';
 import { SPACING } from '../../../constants/theme.js';
 import { useConnectionNotice } from '../../../hooks/useConnectionNotice.js';
 import { useLayout } from '../../../hooks/useLayout.js';
@@ -11,7 +11,7 @@ import AppShortcuts from './AppShortcuts.jsx';
 const MIN_DETAIL_WIDTH = 375;
 
 /** The mode toggle and the shortcuts. A banner takes their space instead of adding to it, so the keys stay in position. */
-export default function RemoteToolbar({ metrics, recentAppIds, mode, onModeChange }) {
+export default function RemoteToolbar({ metrics, device, mode, onModeChange }) {
     const { tabWidth, fontScale } = useLayout();
     const notice = useConnectionNotice();
     const hasDetail = notice === 'denied' && metrics.hasShortcuts && tabWidth >= MIN_DETAIL_WIDTH && fontScale <= 1;
@@ -19,8 +19,11 @@ export default function RemoteToolbar({ metrics, recentAppIds, mode, onModeChang
     return (
         <View style={[styles.toolbar, { minHeight: metrics.toolbarHeight }]}>
             {hasToggle && <SegmentedControl labels={REMOTE_TEXT.modes} value={mode} onChange={onModeChange} />}
-            {hasDetail ? <ConnectionBanner /> : <ConnectionBanner detail={null} />}
-            {!notice && metrics.hasShortcuts && <AppShortcuts recentAppIds={recentAppIds} />}
+            <ConnectionBanner
+                {...(!hasDetail && { detail: null })}
+                {...(notice === 'unreachable' && device.supportsPowerOn && { message: CONNECTION_TEXT.reconnectingTv })}
+            />
+            {!notice && metrics.hasShortcuts && <AppShortcuts recentAppIds={device.recentAppIds} />}
         </View>
     );
 }
