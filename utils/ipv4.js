@@ -1,7 +1,7 @@
 import { DEVICE_PORT } from '../constants/protocol.js';
 import { ValidationError } from './errors.js';
 
-export const SLASH_24_MASK = '255.255.255.0';
+const DEFAULT_SUBNET_MASK = '255.255.255.0';
 const OCTET_PATTERN = '(25[0-5]|2[0-4]\\d|1\\d\\d|[1-9]?\\d)';
 const CANONICAL_IPV4_PATTERN = new RegExp(`^(${OCTET_PATTERN}\\.){3}${OCTET_PATTERN}$`);
 const PRIVATE_PREFIX_PATTERN = /^(10|172\.(1[6-9]|2\d|3[01])|192\.168)\./;
@@ -21,7 +21,7 @@ export function formatIpv4(value) {
 
 /** Returns the network and broadcast addresses of a subnet as integers. */
 export function getSubnetBounds(ip, subnetMask) {
-    const mask = convertIpv4ToInteger(subnetMask ?? SLASH_24_MASK);
+    const mask = convertIpv4ToInteger(subnetMask ?? DEFAULT_SUBNET_MASK);
     const network = (convertIpv4ToInteger(ip) & mask) >>> 0;
     return { network, broadcast: (network | ~mask) >>> 0 };
 }

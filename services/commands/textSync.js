@@ -85,7 +85,7 @@ export function createTextSync({ commandQueue, connection, feedback, analytics }
 
     function setText(text) {
         if (isAwaitingEnter()) {
-            // A submitted text stays visible until its Enter is accepted. What is typed meanwhile starts the next field.
+            // Submitted text stays visible until its Enter is accepted. Text typed meanwhile starts the next field.
             showField(createTextField(getInsertedText(field.text, text)));
         } else if (!field.isSubmitted || field.text === '' || !text.startsWith(field.text)) {
             // Text appended after a failed submit is meant for the next field, often a password, and is ignored.
@@ -103,7 +103,9 @@ export function createTextSync({ commandQueue, connection, feedback, analytics }
 
     function submitText() {
         const { isBuffered, errorCode } = store.getState();
-        if (isAwaitingEnter()) return;
+        // A second submit of text that is still being sent would submit the next field empty.
+        if (isAwaitingEnter() && field.text !== '') return;
+        if (isAwaitingEnter()) showField(createTextField());
         field.isSubmitted = !isTooLong();
         if (errorCode !== null) return feedback.playHaptic('error');
         analytics.track('text_submitted', { mode: isBuffered ? 'buffered' : 'live' });

@@ -12,7 +12,7 @@ export function createMemoryStorage(entries = {}) {
     };
 }
 
-export function createMemoryFileStorage() {
+function createMemoryFileStorage() {
     const files = new Map();
     const listPaths = (directoryPath) => [...files.keys()].filter((path) => path.startsWith(`${directoryPath}/`));
     return {

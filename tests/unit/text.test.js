@@ -102,6 +102,12 @@ test.each([
     expect(app.tv.getState()).toMatchObject({ submittedTexts: ['me@example.com'], text: expectedText });
 });
 
+test('each Return in an empty field sends Enter', async () => {
+    [1, 2].forEach(app.textSync.submitText);
+    await advanceTime();
+    expect(getSentKeys()).toEqual(['Enter', 'Enter']);
+});
+
 test('a failed Backspace in an empty field does not block the next one', async () => {
     app.tv.setInterceptor(() => app.tv.getCommandLog().length === 0 && { fault: 'drop' });
     for (let pressIndex = 0; pressIndex < 2; pressIndex++) {
