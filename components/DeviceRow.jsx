@@ -9,7 +9,7 @@ import IconCircle from './IconCircle.jsx';
 import StatusLine from './StatusLine.jsx';
 import Tappable from './Tappable.jsx';
 
-/** A device's card. `status` holds StatusLine's props, `accessory` ends the button, and `children` are other buttons. */
+/** `status` holds StatusLine's props, `accessory` ends the button, and `children` are other buttons. */
 export default function DeviceRow({ device, status, isSelected, onPress, accessory, children }) {
     const { isCompact, isLargeText } = useLayout();
     const { name = device.friendlyName, model, ip, isTv } = device;

@@ -9,7 +9,7 @@ export function waitForDelay(delayMs, signal) {
     return new Promise((resolve) => startTimer(resolve, delayMs, signal));
 }
 
-/** Returns a signal that aborts after `timeoutMs`, with `parentSignal`, or on `abort()`, unless `clear()` came first. */
+/** `signal` aborts after `timeoutMs`, with `parentSignal`, or on `abort()`, unless `clear()` came first. */
 export function createDeadline(timeoutMs, parentSignal) {
     const controller = new AbortController();
     return { signal: controller.signal, ...startTimer(() => controller.abort(), timeoutMs, parentSignal) };

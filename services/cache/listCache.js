@@ -21,7 +21,7 @@ export function createListCache(
         store.setState(INITIAL_STATE);
         if (deviceId === null) return;
         const entries = await recordStorage.readRecord(getRecordName(deviceId), parseStoredEntries);
-        if (!signal.aborted && store.getState().entries === null) store.setState({ entries });
+        if (entries && !signal.aborted && store.getState().entries === null) store.setState({ entries });
     }
 
     /** Replaces the whole list. A failure keeps the cache. */

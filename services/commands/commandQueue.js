@@ -9,7 +9,7 @@ const isGated = ({ kind }) => kind === 'key' || kind === 'text';
  * The serial queue of all commands: one request in flight, in order, never retried.
  *
  * An item has:
- * - `kind`: 'key' (the only kind that overflow drops), 'text', 'release' or 'maintenance' (its failure starts no probe).
+ * - `kind`: 'key' (the only kind that overflow drops), 'text', 'release' or 'maintenance' (starts no probe).
  * - `paths`: an iterable of request paths. A generator resumes only after its previous request was accepted.
  * - `deviceId`: defaults to the selected device.
  * - `prepareItem()`: optional; runs before the first request and may resolve to an AppError.

@@ -60,7 +60,7 @@ export function createTextSync({ commandQueue, connection, feedback, analytics }
         }
         queuedFields.delete(sentField);
         store.setState({ progress: null });
-        if (sentField.isSubmitted && sentField === field) showField(createTextField());
+        if (sentField === field && isAwaitingEnter()) showField(createTextField());
     }
 
     function sendField(sentField) {

@@ -46,7 +46,6 @@ test.each(['drop', 'refuse'])(
     async (fault) => {
         app.tv.setInterceptor(({ path }) => path.endsWith('Lit_e') && { fault });
         app.textSync.setText('hunter');
-        app.textSync.submitText();
         await advanceTime(20000);
         await enterText('hunter2');
         app.textSync.submitText();
@@ -87,6 +86,7 @@ test.each([
     app.textSync.retypeText();
     await advanceTime();
     expect([app.tv.getState().text, getFieldState().text]).toEqual(['a@b', 'a@b']);
+    expect(app.tv.getState().submittedTexts).toEqual([]);
 });
 
 test.each([

@@ -10,7 +10,7 @@ import AppShortcuts from './AppShortcuts.jsx';
 // The width at which the denied banner's menu path fits the toolbar's height, at the default text size.
 const MIN_DETAIL_WIDTH = 375;
 
-/** The mode toggle and the shortcuts. A banner takes their space instead of adding to it, so the keys stay in position. */
+/** The mode toggle and the shortcuts. A banner replaces them, so the keys stay in position. */
 export default function RemoteToolbar({ metrics, device, mode, onModeChange }) {
     const { tabWidth, fontScale } = useLayout();
     const notice = useConnectionNotice();

@@ -13,7 +13,7 @@ import { useConnectionNotice } from '../../../hooks/useConnectionNotice.js';
 
 const PAD_SIZE = 156;
 
-/** Follows a search on the device. It never reports success, since a device answers 200 even if it ignores the search. */
+/** Never reports success, since a device answers 200 even if it ignores the search. */
 export default function DeviceSearchGuide({ device, onType, onLayout }) {
     const mayIgnoreSearch = !(parseInt(device.softwareVersion, 10) < SEARCH_WITHDRAWN_OS_VERSION);
     if (useConnectionNotice()) return null;

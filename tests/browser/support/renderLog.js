@@ -1,4 +1,4 @@
-/** An init script. Appends to `window.renderLog` the `deviceKey` prop, or 'other', of each topmost rendered component. */
+/** An init script. Logs the `deviceKey` prop, or 'other', of each topmost rendered component. */
 export function installRenderLog() {
     const PERFORMED_WORK_FLAG = 1;
     window.renderLog = [];

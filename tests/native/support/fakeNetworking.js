@@ -1,6 +1,6 @@
 import { DeviceEventEmitter, Networking } from 'react-native';
 
-/** Routes native HTTP requests to `device`; any other address is refused. A response with `isEndless` never completes. */
+/** Routes native HTTP requests to `device` only. A response with `isEndless` never completes. */
 export function connectNativeNetworking(device) {
     let lastRequestId = 0;
     Networking.sendRequest.mockImplementation(async (method, _trackingName, url, ...parameters) => {
