@@ -35,6 +35,7 @@ export default defineConfig([
                 'error',
                 { name: 'lucide-react-native', message: 'Import single icons: the package root adds 2.3 MB.' },
             ],
+            curly: ['error', 'multi-line'],
             'no-console': 'error',
             'no-empty': 'error',
             'no-unused-vars': ['error', { ignoreRestSiblings: true }],

@@ -40,8 +40,9 @@ export function createRelayClient() {
         const callId = ++lastCallId;
         const message = JSON.stringify({ callId, operation, parameters });
         const result = new Promise((resolve, reject) => {
-            if (webSocket.readyState > WebSocket.OPEN)
+            if (webSocket.readyState > WebSocket.OPEN) {
                 throw new AxiosError('The relay is not connected', AxiosError.ERR_NETWORK);
+            }
             pendingCalls.set(callId, { message, resolve, reject });
             if (webSocket.readyState === WebSocket.OPEN) webSocket.send(message);
         });

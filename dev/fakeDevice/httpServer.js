@@ -6,8 +6,9 @@ export function startDeviceServer(device, listenOptions) {
     const server = createServer(async (request, response) => {
         const result = await device.handleRequest({ method: request.method, path: request.url });
         if (result === 'reset') request.socket.resetAndDestroy();
-        else if (result !== 'timeout')
+        else if (result !== 'timeout') {
             response.writeHead(result.status, { 'Content-Type': result.contentType }).end(result.body);
+        }
     });
     return startListening(server, listenOptions);
 }

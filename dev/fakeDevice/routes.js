@@ -10,8 +10,9 @@ function routeKey(state, action, key) {
     if (!applyEffect) return { status: 400 };
     if (state.accessMode === 'limited') return { status: 403 };
     const otherHeldKeys = state.heldKeys.filter((heldKey) => heldKey !== key);
-    if (action === 'keyup')
+    if (action === 'keyup') {
         return { status: state.heldKeys.includes(key) ? 200 : 202, changes: { heldKeys: otherHeldKeys } };
+    }
     const heldKeys = action === 'keydown' ? [...otherHeldKeys, key] : state.heldKeys;
     return { status: 200, changes: { ...applyEffect(state), heldKeys } };
 }

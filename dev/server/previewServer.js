@@ -15,9 +15,9 @@ export async function startPreviewServer({ network, site, port }) {
     server.on('upgrade', (request, socket, head) => {
         socket.on('error', () => socket.destroy());
         if (!isLocalRequest(request)) socket.end('HTTP/1.1 403 Forbidden\r\n\r\n');
-        else if (request.url === '/relay')
+        else if (request.url === '/relay') {
             relayServer.handleUpgrade(request, socket, head, (client) => attachRelay(client, network));
-        else if (site.handleUpgrade) site.handleUpgrade(request, socket, head);
+        } else if (site.handleUpgrade) site.handleUpgrade(request, socket, head);
         else socket.end('HTTP/1.1 404 Not Found\r\n\r\n');
     });
 

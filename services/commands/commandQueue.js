@@ -44,8 +44,9 @@ export function createCommandQueue({ deviceApi, prober, connection, environment 
         if (item.rejection) return item.rejection;
 
         if (error.isTimeout) discardItems(({ deviceId }) => (deviceId === item.deviceId ? error : null));
-        if (item.kind !== 'maintenance' || error instanceof DeniedError)
+        if (item.kind !== 'maintenance' || error instanceof DeniedError) {
             connection.handleCommandError(item.deviceId, error);
+        }
         return error;
     }
 

@@ -47,8 +47,9 @@ export function createKeyInput({
         presses.set(key, press);
         if (!isSentOnRelease(key)) sendKey(key);
         if (REPEATING_KEYS.has(key)) press.timer = setTimeout(() => repeatKey(key, press), HOLD_THRESHOLD_MS);
-        if (HOLDABLE_KEYS.has(key))
+        if (HOLDABLE_KEYS.has(key)) {
             press.timer = setTimeout(() => (press.releaseKey = holdKey(key)), HOLD_THRESHOLD_MS);
+        }
         feedback.playHaptic(key === 'Select' ? 'medium' : 'light');
         wakeLock.resetIdleTimer();
     }

@@ -19,8 +19,9 @@ export function createActiveApp({ deviceApi, prober, connection, environment }) 
 
     /** A device accepts a command before the switch is complete, so the state is read again after a delay. */
     function scheduleRefresh() {
-        if (environment.isForeground())
+        if (environment.isForeground()) {
             scheduleCallback(refreshActiveApp, STATUS_REFRESH_DELAY_MS, timerTask.restart());
+        }
     }
 
     function abortTasks() {

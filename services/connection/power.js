@@ -26,9 +26,9 @@ export function createPower({ prober, connection, commandQueue, wakeUp, environm
         function handleResult(error) {
             // A key that was sent may have arrived, and waking the TV would undo a PowerOff.
             if (error instanceof UnreachableError && !wasSent) wakeUp.wakeDevice();
-            else if (error instanceof UnreachableError && !isTv)
+            else if (error instanceof UnreachableError && !isTv) {
                 feedback.reportCommandResult(new AppError('fullyOff', error.message));
-            else if (error) feedback.reportCommandResult(error);
+            } else if (error) feedback.reportCommandResult(error);
             else scheduleCallback(connection.requestProbe, STATUS_REFRESH_DELAY_MS, environment.getForegroundSignal());
         }
 

@@ -51,8 +51,9 @@ export function createTouchpadRecognizer(onKey) {
             y,
             [axis]: gesture.anchor[axis] + Math.sign(offset[axis]) * stepCount * SWIPE_STEP_DISTANCE,
         };
-        for (let stepIndex = 0; stepIndex < stepCount; stepIndex++)
+        for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) {
             onKey(DIRECTION_KEYS[axis][offset[axis] > 0 ? 1 : 0]);
+        }
     }
 
     function endTouch(touches) {

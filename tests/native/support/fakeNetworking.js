@@ -11,9 +11,9 @@ export function connectNativeNetworking(device) {
         const response = await (hostname === device.getState().ip && device.handleRequest({ method, path: pathname }));
         if (!response) return emitEvent('didCompleteNetworkResponse', 'Connection refused');
         emitEvent('didReceiveNetworkResponse', response.status, { 'Content-Type': response.contentType }, url);
-        if (typeof response.body === 'string')
+        if (typeof response.body === 'string') {
             emitEvent('didReceiveNetworkIncrementalData', response.body, response.body.length, -1);
-        else emitEvent('didReceiveNetworkData', response.body.toString('base64'));
+        } else emitEvent('didReceiveNetworkData', response.body.toString('base64'));
         if (!response.isEndless) emitEvent('didCompleteNetworkResponse');
     });
 }

@@ -32,9 +32,9 @@ async function attachDevice(device) {
         const response = device.handleDatagram(message);
         const sendResponse = () => responseSocket.send(response, port, address);
         if (!response) return;
-        if (device.getState().hasSsdpJitter)
+        if (device.getState().hasSsdpJitter) {
             scheduleCallback(sendResponse, Math.random() * 1000 * /MX: (\d+)/i.exec(message)[1], controller.signal);
-        else sendResponse();
+        } else sendResponse();
     });
 
     return async function detachDevice() {
