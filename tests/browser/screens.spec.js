@@ -113,6 +113,30 @@ for (const [sizeName, { fontSize = 16, ...viewport }] of Object.entries(SIZES)) 
             await auditState(page, 'settings-clear');
         });
 
+        test('long text, a device that is off, and renaming', async ({ app, page, network, stick }) => {
+            await app.connectDevice('Office Stick');
+            await app.tapButton('Keyboard');
+            await app.getField('Text to send').fill('x'.repeat(257));
+            await auditState(page, 'edge-keyboard-limit');
+            stick.setState({ latencyMs: 200 });
+            await app.tapButton('Backspace');
+            await expect(app.getText('Sending…')).toBeVisible();
+            await auditState(page, 'edge-keyboard-progress');
+            await app.tapButton('Close');
+            network.devices.forEach((device) => device.setState({ fault: 'refuse' }));
+            await expect(app.getText('Reconnecting…')).toBeVisible();
+            await expect(page.getByRole('alert')).toBeHidden();
+            await app.tapButton('Power');
+            await expect(app.getText('Device may be fully off; use its physical power.')).toBeVisible();
+            await auditState(page, 'edge-remote-fully-off');
+            await app.tapButton(/, change device$/);
+            await expect(app.getText('No devices found')).toBeVisible();
+            await auditState(page, 'edge-devices-none-answer');
+            await app.tapButton('More options for Office Stick');
+            await app.selectMenuAction('Rename');
+            await auditState(page, 'edge-devices-rename');
+        });
+
         test('long names and failures', async ({ app, page, tv }) => {
             tv.setState({ name: LONG_NAME, apps: createApps([LONG_APP_NAME, 'Kids', 'Music']), channels: [] });
             await app.connectDevice(LONG_NAME);
