@@ -3,6 +3,6 @@ import { useShallow } from 'zustand/react/shallow';
 import { useServices } from './useServices.js';
 
 export function useConnectionState() {
-    const selectState = useShallow(({ status, deviceId, lastError }) => ({ status, deviceId, lastError }));
+    const selectState = useShallow(({ status, deviceId }) => ({ status, deviceId }));
     return useStore(useServices().connection.store, selectState);
 }

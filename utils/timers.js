@@ -4,6 +4,14 @@ export async function scheduleCallback(callback, delayMs, signal) {
     if (!signal.aborted) callback();
 }
 
+/** Calls `callback` now and then every `intervalMs`, until `signal` aborts. */
+export async function repeatCallback(callback, intervalMs, signal) {
+    while (!signal.aborted) {
+        callback();
+        await waitForDelay(intervalMs, signal);
+    }
+}
+
 /** Resolves after `delayMs`, or as soon as `signal` aborts. */
 export function waitForDelay(delayMs, signal) {
     return new Promise((resolve) => startTimer(resolve, delayMs, signal));

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { ICON_QUIET_PERIOD_MS } from '../../constants/timeouts.js';
 import { captureAppError, ResponseError } from '../../utils/errors.js';
+import { createSerialExecutor } from '../../utils/serialExecutor.js';
 import { encodeIdentifier, getIconKey } from '../../utils/text.js';
 import { createTaskController, waitForDelay } from '../../utils/timers.js';
 
@@ -18,15 +19,14 @@ export function createIconCache({ fileStorage, deviceApi, connection, commandQue
     // Icons that the device does not serve are not requested again until the selection changes.
     const unavailableKeys = new Set();
     let priorityKeys = [];
-    let lastOperation = Promise.resolve();
+    const runSerially = createSerialExecutor();
 
     /** File operations run in call order, so a deletion cannot overtake a write. Resolves to null on failure. */
     function enqueueOperation(runOperation) {
-        lastOperation = lastOperation.then(runOperation).catch(() => {
+        return runSerially(runOperation).catch(() => {
             toasts.showError('storageWrite');
             return null;
         });
-        return lastOperation;
     }
 
     /** Publishes the device's files, after deleting those for which `isCurrent(iconKey)` is false. */
@@ -37,7 +37,7 @@ export function createIconCache({ fileStorage, deviceApi, connection, commandQue
                 if (isCurrent(getFileKey(name))) iconUris[getFileKey(name)] = uri;
                 else await fileStorage.deleteFile(getDirectory(deviceId), name);
             }
-            if (deviceId === connection.store.getState().deviceId) store.setState({ iconUris });
+            if (deviceId === connection.getDeviceId()) store.setState({ iconUris });
         });
     }
 
@@ -62,7 +62,7 @@ export function createIconCache({ fileStorage, deviceApi, connection, commandQue
     async function synchronizeIcons(apps) {
         const signal = downloadTask.restart();
         const remainingApps = new Map(apps.map((app) => [getIconKey(app), app]));
-        await loadIcons(connection.store.getState().deviceId, (iconKey) => remainingApps.has(iconKey));
+        await loadIcons(connection.getDeviceId(), (iconKey) => remainingApps.has(iconKey));
         [...Object.keys(store.getState().iconUris), ...unavailableKeys].forEach((key) => remainingApps.delete(key));
         while (remainingApps.size > 0 && !signal.aborted) {
             const pauseMs = ICON_QUIET_PERIOD_MS - commandQueue.getIdleDurationMs();

@@ -79,7 +79,7 @@ export function createCommandQueue({ deviceApi, prober, connection, environment 
         }
     }
 
-    function enqueueItem({ kind = 'key', deviceId = connection.store.getState().deviceId, ...fields }) {
+    function enqueueItem({ kind = 'key', deviceId = connection.getDeviceId(), ...fields }) {
         const item = { kind, deviceId, ...fields };
         // With auto-connect off, the default device is selected but not yet contacted.
         if (isGated(item) && deviceId !== null && !connection.isActive()) connection.reconnectDevice();

@@ -31,7 +31,7 @@ export function createCommands({ commandQueue, connection, devices, activeApp, f
     }
 
     async function launchApp(appId) {
-        const { deviceId } = connection.store.getState();
+        const deviceId = connection.getDeviceId();
         const isAccepted = await openContent(getLaunchPath(appId), 'app_launched');
         if (isAccepted) devices.addRecentApp(deviceId, appId);
         return isAccepted;

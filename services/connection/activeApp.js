@@ -30,7 +30,7 @@ export function createActiveApp({ deviceApi, prober, connection, environment }) 
     }
 
     prober.onResult(({ fields, isDenied }) => {
-        if (fields.id === connection.store.getState().deviceId && !isDenied) refreshActiveApp();
+        if (fields.id === connection.getDeviceId() && !isDenied) refreshActiveApp();
     });
     environment.onChange(abortTasks);
     connection.onDeviceChange(() => {

@@ -26,7 +26,8 @@ export function createConnection({ prober, startSearch, scanner, devices, settin
     let failureCount = 0;
     let shouldBecomeDefault = false;
 
-    const getDevice = () => devices.getDevice(getState().deviceId);
+    const getDeviceId = () => getState().deviceId;
+    const getDevice = () => devices.getDevice(getDeviceId());
     const isActive = () => isConnectionActive(getState().status);
     const isMonitored = () => probeTask.isRunning();
     const getInactiveStatus = () => (scanner.store.getState().isScanning ? 'scanning' : 'idle');
@@ -63,7 +64,7 @@ export function createConnection({ prober, startSearch, scanner, devices, settin
     function searchDevice() {
         startSearch({
             getKnownDevices: () => [getDevice()],
-            onProbeError: (target, error) => target.id === getState().deviceId && handleProbeError(error),
+            onProbeError: (target, error) => target.id === getDeviceId() && handleProbeError(error),
             ssdpDelayMs: RECONNECT_SSDP_DELAY_MS,
             signal: searchTask.restart(),
         });
@@ -72,13 +73,13 @@ export function createConnection({ prober, startSearch, scanner, devices, settin
     /** `lastError` 'denied' means that even GET / was refused, so the serial number at the address is unknown. */
     function markUnverified(lastError) {
         probeTask.abort();
-        prober.invalidateAddress(getState().deviceId);
+        prober.invalidateAddress(getDeviceId());
         if (!searchTask.isRunning() && environment.canUseNetwork()) searchDevice();
         setState({ status: lastError === 'denied' ? 'denied' : 'unreachable', lastError, commandGate: 'closed' });
     }
 
     function markVerified() {
-        const isDenied = deniedIds.has(getState().deviceId);
+        const isDenied = deniedIds.has(getDeviceId());
         searchTask.abort();
         failureCount = 0;
         scheduleProbe();
@@ -91,7 +92,7 @@ export function createConnection({ prober, startSearch, scanner, devices, settin
 
     function scheduleProbe() {
         const signal = probeTask.restart();
-        const delayMs = deniedIds.has(getState().deviceId) ? DENIED_PROBE_INTERVAL_MS : PROBE_INTERVAL_MS;
+        const delayMs = deniedIds.has(getDeviceId()) ? DENIED_PROBE_INTERVAL_MS : PROBE_INTERVAL_MS;
         scheduleCallback(() => probeDevice(signal), delayMs, signal);
     }
 
@@ -102,7 +103,7 @@ export function createConnection({ prober, startSearch, scanner, devices, settin
 
     function handleProbeResult({ fields, isDenied }) {
         if (!isActive() || !environment.canUseNetwork()) return;
-        if (fields.id === getState().deviceId) {
+        if (fields.id === getDeviceId()) {
             if (shouldBecomeDefault) settings.setDefaultDevice(fields.id, { isExplicit: false });
             shouldBecomeDefault = false;
             isProbeDenied = isDenied;
@@ -120,13 +121,13 @@ export function createConnection({ prober, startSearch, scanner, devices, settin
     }
 
     function handleCommandAccepted(deviceId, { isKey }) {
-        if (deviceId !== getState().deviceId || !isMonitored()) return;
+        if (deviceId !== getDeviceId() || !isMonitored()) return;
         failureCount = 0;
         if (isKey && !isProbeDenied && deniedIds.delete(deviceId)) markVerified();
     }
 
     function handleCommandError(deviceId, error) {
-        if (deviceId !== getState().deviceId || !isMonitored()) return;
+        if (deviceId !== getDeviceId() || !isMonitored()) return;
         if (error instanceof DeniedError && !deniedIds.has(deviceId)) {
             deniedIds.add(deviceId);
             markVerified();
@@ -156,6 +157,7 @@ export function createConnection({ prober, startSearch, scanner, devices, settin
     return {
         store,
         getDevice,
+        getDeviceId,
         selectDevice,
         connectDevice,
         verifyAddress,

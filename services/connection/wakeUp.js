@@ -3,7 +3,7 @@ import { POWER_TEXT } from '../../constants/messages.js';
 import { WAKE_ON_LAN_PORT } from '../../constants/protocol.js';
 import { WAKE_CONFIRMATION_TIMEOUT_MS, WAKE_INTERVAL_MS, WAKE_TIMEOUT_MS } from '../../constants/timeouts.js';
 import { getBroadcastAddress } from '../../utils/ipv4.js';
-import { createDeadline, createTaskController, waitForDelay } from '../../utils/timers.js';
+import { createDeadline, createTaskController, repeatCallback, waitForDelay } from '../../utils/timers.js';
 import { openUdpSession } from '../discovery/udpSession.js';
 import { getKeyPath } from '../protocol/commandPaths.js';
 import { createMagicPacket } from '../protocol/wakeOnLan.js';
@@ -31,13 +31,7 @@ export function createWakeUp({
     /** Probes each second until a result satisfies `isMatch` or `deadline` ends; resolves to the result or null. */
     async function pollDevice(isMatch, deadline) {
         const { signal } = deadline;
-        async function repeatProbes() {
-            while (!signal.aborted) {
-                prober.probeAddress(connection.getDevice(), { signal });
-                await waitForDelay(WAKE_INTERVAL_MS, signal);
-            }
-        }
-        repeatProbes();
+        repeatCallback(() => prober.probeAddress(connection.getDevice(), { signal }), WAKE_INTERVAL_MS, signal);
         const result = await prober.waitForResult(({ fields }) => isMatch(fields), signal);
         deadline.abort();
         return result;
@@ -86,7 +80,7 @@ export function createWakeUp({
     connection.onDeviceChange(resetWakeUp);
     environment.onChange(() => environment.canUseNetwork() || resetWakeUp());
     prober.onResult(({ fields }) => {
-        if (store.getState().status === 'failed' && fields.id === connection.store.getState().deviceId) resetWakeUp();
+        if (store.getState().status === 'failed' && fields.id === connection.getDeviceId()) resetWakeUp();
     });
 
     return { store, isWaking, wakeDevice };

@@ -1,6 +1,12 @@
 import { MAX_SCAN_DEVICE_COUNT } from '../../constants/limits.js';
 import { ADDRESS_POLL_INTERVAL_MS, SWEEP_DELAY_MS, SWEEP_INTERVALS_MS } from '../../constants/timeouts.js';
-import { createDeadline, getBackoffInterval, scheduleCallback, waitForDelay } from '../../utils/timers.js';
+import {
+    createDeadline,
+    getBackoffInterval,
+    repeatCallback,
+    scheduleCallback,
+    waitForDelay,
+} from '../../utils/timers.js';
 import { runSsdpSearch } from './ssdpSearch.js';
 import { createSubnetSweep } from './subnetSweep.js';
 
@@ -33,13 +39,6 @@ export function createDeviceSearch({ prober, environment, createUdpSocket }) {
             return !error;
         }
 
-        async function pollKnownAddresses() {
-            while (!signal.aborted) {
-                getKnownDevices().forEach(probeTarget);
-                await waitForDelay(ADDRESS_POLL_INTERVAL_MS, signal);
-            }
-        }
-
         async function probeResponder(response) {
             const key = `${response.id}@${response.ip}`;
             if (responderKeys.has(key) || responderKeys.size >= MAX_SCAN_DEVICE_COUNT) return;
@@ -59,6 +58,6 @@ export function createDeviceSearch({ prober, environment, createUdpSocket }) {
         const ssdpOptions = { createUdpSocket, onResponse: probeResponder, onSendFailure: sweepDelay.abort, signal };
         sweepDelay.signal.addEventListener('abort', repeatSweeps);
         scheduleCallback(() => runSsdpSearch(ssdpOptions), ssdpDelayMs, signal);
-        pollKnownAddresses();
+        repeatCallback(() => getKnownDevices().forEach(probeTarget), ADDRESS_POLL_INTERVAL_MS, signal);
     };
 }

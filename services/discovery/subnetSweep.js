@@ -2,12 +2,13 @@ import { SWEEP_CONCURRENCY } from '../../constants/limits.js';
 import { DEVICE_PORT } from '../../constants/protocol.js';
 import { SCAN_DURATION_MS, SWEEP_REQUEST_TIMEOUT_MS, SWEEP_WORKER_STAGGER_MS } from '../../constants/timeouts.js';
 import { isPrivateIpv4 } from '../../utils/ipv4.js';
+import { createSerialExecutor } from '../../utils/serialExecutor.js';
 import { createDeadline, waitForDelay } from '../../utils/timers.js';
 import { listSweepAddresses } from './sweepAddresses.js';
 
 /** Returns `sweepSubnet(signal)`. Sweeps run one after another, which keeps SWEEP_CONCURRENCY a global limit. */
 export function createSubnetSweep({ prober, environment }) {
-    let lastSweep = Promise.resolve();
+    const runSerially = createSerialExecutor();
     // One sweep cannot cover a wide subnet, so the next one resumes after the outer addresses already probed.
     let probedOuterCount = 0;
 
@@ -43,7 +44,6 @@ export function createSubnetSweep({ prober, environment }) {
     }
 
     return function sweepSubnet(signal) {
-        lastSweep = lastSweep.then(() => runSweep(signal));
-        return lastSweep;
+        return runSerially(() => runSweep(signal));
     };
 }

@@ -9,7 +9,7 @@ export function createDataRemoval({
     analytics,
 }) {
     async function forgetDevice(deviceId) {
-        if (connection.store.getState().deviceId === deviceId) connection.selectDevice(null);
+        if (connection.getDeviceId() === deviceId) connection.selectDevice(null);
         if (settings.store.getState().defaultDeviceId === deviceId) {
             settings.updateSettings({ defaultDeviceId: null, hasExplicitDefault: false });
         }

@@ -1,4 +1,5 @@
 import { AppError } from '../../utils/errors.js';
+import { createSerialExecutor } from '../../utils/serialExecutor.js';
 
 const FORMAT_VERSION = 1;
 const KEY_PREFIX = 'sofazap:';
@@ -10,14 +11,13 @@ const KEY_PREFIX = 'sofazap:';
 export function createRecordStorage({ keyValueStorage, onError }) {
     // A key is writable once its stored value is known, so a failed read cannot lead to an overwrite.
     const writableKeys = new Set();
-    let lastOperation = Promise.resolve();
+    const runSerially = createSerialExecutor();
 
     function enqueueOperation(errorCode, runOperation) {
-        lastOperation = lastOperation.then(runOperation).catch((error) => {
+        return runSerially(runOperation).catch((error) => {
             onError(error instanceof AppError ? error.code : errorCode);
             return null;
         });
-        return lastOperation;
     }
 
     async function listKeys(namePrefix) {

@@ -1,4 +1,4 @@
-import { router, useFocusEffect } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -9,7 +9,7 @@ import ScreenBody from '../../../components/ScreenBody.jsx';
 import ScreenHeader from '../../../components/ScreenHeader.jsx';
 import { DEVICES_TEXT, SETTINGS_TEXT } from '../../../constants/messages.js';
 import { SPACING } from '../../../constants/theme.js';
-import { useAppNavigation } from '../../../hooks/useAppNavigation.js';
+import { closeScreen, openTab } from '../../../components/navigation.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { useServices } from '../../../hooks/useServices.js';
 import { useDeviceSelection } from '../hooks/useDeviceSelection.js';
@@ -20,19 +20,17 @@ import WifiBanner from './WifiBanner.jsx';
 export default function DevicesScreen() {
     const { scanner, devices } = useServices();
     const { gutter, bottomInset, isLargeText } = useLayout();
-    const { openTab } = useAppNavigation();
     const { selectDevice, turnOnDevice, cancelLaunchRedirect } = useDeviceSelection();
     const hasRememberedDevices = useStore(devices.store, (state) => state.devices.length > 0);
     useFocusEffect(scanner.requestScans);
 
-    const closePicker = () => (router.canGoBack() ? router.back() : openTab('/remote'));
     const actions = <PickerActions onSelect={selectDevice} />;
 
     return (
         <Screen onStartShouldSetResponderCapture={cancelLaunchRedirect}>
             <ScreenHeader title={DEVICES_TEXT.title} subtitle={DEVICES_TEXT.subtitle}>
                 <IconButton label={SETTINGS_TEXT.title} icon={Settings} isFilled onPress={() => openTab('/settings')} />
-                {hasRememberedDevices && <CloseButton onPress={closePicker} />}
+                {hasRememberedDevices && <CloseButton onPress={() => closeScreen('/remote')} />}
             </ScreenHeader>
             <ScreenBody>
                 <WifiBanner />

@@ -1,12 +1,11 @@
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import { useAppNavigation } from '../../../hooks/useAppNavigation.js';
+import { openTab } from '../../../components/navigation.js';
 import { useServices } from '../../../hooks/useServices.js';
 
 /** Connects to a device from the Picker, and leaves the Picker once that device answers. */
 export function useDeviceSelection() {
     const { connection, wakeUp, feedback } = useServices();
-    const { openTab } = useAppNavigation();
     const { isLaunch } = useLocalSearchParams();
     const isFocused = useIsFocused();
     // What is awaiting a connection: 'launch', which any touch cancels, 'tap', or null.
@@ -22,7 +21,7 @@ export function useDeviceSelection() {
         }
         followConnection(connection.store.getState());
         return connection.store.subscribe(followConnection);
-    }, [connection, isFocused, openTab]);
+    }, [connection, isFocused]);
 
     function selectDevice(device) {
         feedback.playHaptic('medium');

@@ -7,19 +7,18 @@ import Screen from '../../../components/Screen.jsx';
 import ScreenBody from '../../../components/ScreenBody.jsx';
 import ScreenHeader from '../../../components/ScreenHeader.jsx';
 import { ACCESS_TEXT } from '../../../constants/helpMessages.js';
-import { useAppNavigation } from '../../../hooks/useAppNavigation.js';
+import { openTab } from '../../../components/navigation.js';
 import { useConnectionState } from '../../../hooks/useConnectionState.js';
 import StepCard from './StepCard.jsx';
 
 /** Guides the user through the device's network access setting, and opens Remote once keys are accepted. */
 export default function AccessScreen() {
     const isConnected = useConnectionState().status === 'connected';
-    const { openTab } = useAppNavigation();
 
     useFocusEffect(
         useCallback(() => {
             if (isConnected) openTab('/remote');
-        }, [isConnected, openTab]),
+        }, [isConnected]),
     );
 
     return (
